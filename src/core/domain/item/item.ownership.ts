@@ -1,0 +1,31 @@
+import { type Month, type MonthIndex, toMonthIndex } from '../month/month'
+import { findMonthRangeError, getEndMonth, type ItemFields } from './item.schema'
+
+export type OwnershipStatus = 'current' | 'paused' | 'ended' | 'sold' | 'retired'
+
+/** An item owns the months from its start to its end, except the paused ones. */
+export function isMonthOwned(item: ItemFields, month: Month): boolean {
+  return findMonthRangeError(item, month) === null && !isMonthPaused(item, month)
+}
+
+/** The current month, or the item's end month if that is earlier. */
+export function getLatestMonth(item: ItemFields, currentMonth: Month): Month {
+  const endMonth = getEndMonth(item)
+  return endMonth !== null && endMonth < currentMonth ? endMonth : currentMonth
+}
+
+/** The month up to which costs count. The start month counts even if the clock is set before it. */
+export function getCostIndex(item: ItemFields, currentMonth: Month): MonthIndex {
+  return Math.max(toMonthIndex(currentMonth), toMonthIndex(item.startDate))
+}
+
+/** A subscription is `current` through its end month, in which it is still billed and reviewed. */
+export function getOwnershipStatus(item: ItemFields, currentMonth: Month): OwnershipStatus {
+  if (item.disposal) return item.disposal.kind
+  if (getLatestMonth(item, currentMonth) < currentMonth) return 'ended'
+  return isMonthPaused(item, currentMonth) ? 'paused' : 'current'
+}
+
+function isMonthPaused(item: ItemFields, month: Month): boolean {
+  return item.billingChanges.findLast((change) => change.month <= month)?.kind === 'pause'
+}

@@ -1,0 +1,42 @@
+import { type AppData, getItemReviews } from '../data/data.model'
+import type { Month } from '../month/month'
+import type { MonthReview } from '../review/review.schema'
+import { calculateTimelineMetrics, type ItemMetrics } from './item.metrics'
+import type { Item } from './item.schema'
+import { buildTimeline, type Timeline } from './item.timeline'
+
+/** An item with everything derived from it. Screens read summaries instead of recalculating. */
+export interface ItemSummary {
+  item: Item
+  reviews: readonly MonthReview[]
+  currentMonth: Month
+  timeline: Timeline
+  metrics: ItemMetrics
+}
+
+export function summarizeItem(
+  item: Item,
+  reviews: readonly MonthReview[],
+  currentMonth: Month,
+): ItemSummary {
+  const timeline = buildTimeline(item, reviews, currentMonth)
+  const metrics = calculateTimelineMetrics(item, timeline, currentMonth)
+  return { item, reviews, currentMonth, timeline, metrics }
+}
+
+/** Reuses each previous summary whose inputs are unchanged, so memoised rows skip their render. */
+export function summarizeItems(
+  data: AppData,
+  currentMonth: Month,
+  previousSummaries: readonly ItemSummary[] = [],
+): ItemSummary[] {
+  const previousByItem = new Map<Item, ItemSummary>()
+  for (const summary of previousSummaries) previousByItem.set(summary.item, summary)
+
+  return data.items.map((item) => {
+    const reviews = getItemReviews(data, item.id)
+    const previous = previousByItem.get(item)
+    const isUnchanged = previous?.reviews === reviews && previous.currentMonth === currentMonth
+    return isUnchanged ? previous : summarizeItem(item, reviews, currentMonth)
+  })
+}
