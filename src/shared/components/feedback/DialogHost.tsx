@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { Dialog, Portal } from 'react-native-paper'
+import { useOverlayStore } from '@/shared/store/stores'
+import { spacing } from '@/shared/theme/tokens'
+import { TextButton } from '../controls/TextButton'
+import { AppText } from '../text/AppText'
+
+/** Renders the app's one dialog. Its portal mounts last, so it covers an open sheet. */
+export function DialogHost(): ReactNode {
+  const dialog = useOverlayStore((state) => state.dialog)
+  if (!dialog) return null
+
+  const { title, message, choices = [], close } = dialog
+  const dismissLabel = dialog.dismissLabel ?? (choices.length === 0 ? 'OK' : 'Cancel')
+
+  return (
+    <Portal>
+      <Dialog visible onDismiss={() => close(null)} style={styles.dialog}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <AppText variant="section" role="heading">
+            {title}
+          </AppText>
+          <AppText color="secondaryText">{message}</AppText>
+          <View style={choices.length > 1 ? styles.stackedActions : styles.inlineActions}>
+            {choices.map(({ value, label, isDestructive }) => (
+              <TextButton
+                key={value}
+                label={label}
+                isDestructive={isDestructive}
+                onPress={() => close(value)}
+              />
+            ))}
+            <TextButton label={dismissLabel} onPress={() => close(null)} />
+          </View>
+        </ScrollView>
+      </Dialog>
+    </Portal>
+  )
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    alignSelf: 'center',
+    width: '88%',
+    maxWidth: 400,
+    maxHeight: '90%',
+    marginHorizontal: 0,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
+  inlineActions: { flexDirection: 'row-reverse', flexWrap: 'wrap', columnGap: spacing.xl },
+  stackedActions: { alignItems: 'flex-end' },
+})

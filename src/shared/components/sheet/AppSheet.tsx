@@ -1,0 +1,122 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet'
+import { type ReactNode, useEffect } from 'react'
+import { Keyboard, StyleSheet, View } from 'react-native'
+import { Portal } from 'react-native-paper'
+import Animated, { FadeOut } from 'react-native-reanimated'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useBackButton } from '@/shared/hooks/useBackButton'
+import { useConfirmDiscard } from '@/shared/hooks/useConfirm'
+import { useLayoutWidth } from '@/shared/hooks/useLayoutWidth'
+import { useOverlayStore } from '@/shared/store/stores'
+import { createThemedStyles } from '@/shared/theme/createThemedStyles'
+import { durations, radii, sizes, spacing } from '@/shared/theme/tokens'
+import { IconAction } from '../controls/IconAction'
+import { SplitRow } from '../layout/SplitRow'
+import { AppText } from '../text/AppText'
+import { SheetContext } from './sheet.context'
+import { SheetBackdrop } from './SheetBackdrop'
+import { SheetFooter } from './SheetFooter'
+
+const ANIMATION_CONFIG = { duration: durations.sheet }
+const EXIT_ANIMATION = FadeOut.duration(durations.fade)
+
+interface AppSheetProps {
+  title: string
+  /** A text button beside the title. */
+  action?: ReactNode
+  /** Pinned below the scrolling content and above the keyboard. */
+  footer?: ReactNode
+  /** Makes every way of closing the sheet ask first. */
+  hasUnsavedInput?: boolean
+  children: ReactNode
+  onClose: () => void
+}
+
+/** A bottom sheet that is open for as long as it is mounted, so each opening starts fresh. */
+export function AppSheet({
+  title,
+  action,
+  footer,
+  hasUnsavedInput = false,
+  children,
+  onClose,
+}: AppSheetProps): ReactNode {
+  const styles = useStyles()
+  const insets = useSafeAreaInsets()
+  const { width, onLayout } = useLayoutWidth()
+  const registerSheet = useOverlayStore((state) => state.registerSheet)
+  const hasOpenDialog = useOverlayStore((state) => state.dialog !== null)
+  const confirmDiscard = useConfirmDiscard()
+  const marginHorizontal = Math.max(0, (width - sizes.maxContentWidth) / 2)
+
+  async function closeIfConfirmed(): Promise<void> {
+    if (await confirmDiscard()) onClose()
+  }
+
+  const requestGuardedClose = hasUnsavedInput ? () => void closeIfConfirmed() : undefined
+  const requestClose = requestGuardedClose ?? onClose
+
+  useBackButton(!hasOpenDialog, requestClose)
+  useEffect(() => {
+    Keyboard.dismiss()
+    return registerSheet()
+  }, [registerSheet])
+
+  return (
+    <Portal>
+      <SheetContext value={{ footer, requestGuardedClose }}>
+        <Animated.View
+          exiting={EXIT_ANIMATION}
+          aria-hidden={hasOpenDialog}
+          onAccessibilityEscape={requestClose}
+          onLayout={onLayout}
+          style={StyleSheet.absoluteFill}
+        >
+          <BottomSheet
+            // As one accessible element, the sheet would hide its content from VoiceOver.
+            accessible={false}
+            accessibilityRole="none"
+            accessibilityLabel={null}
+            enablePanDownToClose={!hasUnsavedInput}
+            keyboardBlurBehavior="restore"
+            topInset={insets.top + spacing.sm}
+            animationConfigs={ANIMATION_CONFIG}
+            backdropComponent={SheetBackdrop}
+            footerComponent={SheetFooter}
+            backgroundStyle={styles.background}
+            handleIndicatorStyle={styles.handle}
+            style={{ marginHorizontal }}
+            onClose={onClose}
+          >
+            <BottomSheetScrollView enableFooterMarginAdjustment keyboardShouldPersistTaps="handled">
+              <View style={styles.header}>
+                <SplitRow style={styles.heading}>
+                  <AppText variant="section" role="heading">
+                    {title}
+                  </AppText>
+                  {action}
+                </SplitRow>
+                <IconAction icon="close" label="Close" onPress={requestClose} />
+              </View>
+              <View style={styles.content}>{children}</View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </Animated.View>
+      </SheetContext>
+    </Portal>
+  )
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  background: { borderRadius: radii.sheet, backgroundColor: colors.surface },
+  handle: { width: 36, backgroundColor: colors.hairline },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+    paddingLeft: spacing.xl,
+    paddingRight: spacing.md,
+  },
+  heading: { flex: 1, minHeight: sizes.touchTarget },
+  content: { gap: spacing.xs, paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
+}))
