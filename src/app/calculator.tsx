@@ -1,0 +1,1 @@
+export { BreakEvenCalculatorScreen as default } from '@/features/statistics/BreakEvenCalculatorScreen'

@@ -1,0 +1,1 @@
+export { PreviousMonthsScreen as default } from '@/features/review/PreviousMonthsScreen'

@@ -1,0 +1,1 @@
+export { StreakRankingScreen as default } from '@/features/statistics/StreakRankingScreen'

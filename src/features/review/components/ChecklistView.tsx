@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react'
+import type { ItemSummary } from '@/core/domain/item/item.summary'
+import type { Month } from '@/core/domain/month/month'
+import { saveReviewBatch } from '@/core/services/review.service'
+import { AppButton } from '@/shared/components/controls/AppButton'
+import { TextButton } from '@/shared/components/controls/TextButton'
+import { RowList } from '@/shared/components/layout/RowList'
+import { ScreenLayout } from '@/shared/components/layout/ScreenLayout'
+import { SplitRow } from '@/shared/components/layout/SplitRow'
+import { HintText } from '@/shared/components/text/HintText'
+import { formatCount } from '@/shared/format/phrases'
+import { useExclusiveCallback } from '@/shared/hooks/useExclusiveCallback'
+import { useHaptics } from '@/shared/hooks/useHaptics'
+import { useFormatter } from '@/shared/providers/FormatterProvider'
+import { useOverlayStore } from '@/shared/store/stores'
+import { useReviewActions } from '../hooks/useReviewActions'
+import { useReviewChecklist } from '../hooks/useReviewChecklist'
+import { ChecklistRow } from './ChecklistRow'
+
+interface ChecklistViewProps {
+  header: ReactNode
+  queue: readonly ItemSummary[]
+  month: Month
+  onUndo: () => void
+}
+
+export function ChecklistView({ header, queue, month, onUndo }: ChecklistViewProps): ReactNode {
+  const { formatMonthName } = useFormatter()
+  const { saveUndoably } = useReviewActions()
+  const { entries, setStatus, markAllUsed } = useReviewChecklist(queue, month)
+  const showMessage = useOverlayStore((state) => state.showMessage)
+  const playHaptics = useHaptics()
+  const inputs = entries
+    .filter(({ status }) => status !== null)
+    .map(({ summary, status }) => ({ itemId: summary.item.id, month, status }))
+  const answerCountText = formatCount(inputs.length, 'answer')
+
+  const saveAnswers = useExclusiveCallback(async () => {
+    if (!(await saveUndoably((context) => saveReviewBatch(context, inputs)))) return
+    playHaptics('success')
+    showMessage(`${answerCountText} saved for ${formatMonthName(month)}`, {
+      label: 'Undo',
+      onPress: onUndo,
+    })
+  })
+
+  return (
+    <ScreenLayout
+      isTab
+      header={header}
+      footer={
+        <AppButton
+          label={`Save ${answerCountText}`}
+          disabled={inputs.length === 0}
+          onPress={saveAnswers}
+        />
+      }
+    >
+      <RowList
+        rows={entries}
+        getKey={({ summary }) => summary.item.id}
+        renderRow={(entry) => <ChecklistRow {...entry} month={month} onChange={setStatus} />}
+        header={
+          <SplitRow>
+            <HintText>Filled in from your last review</HintText>
+            <TextButton label="All used" onPress={markAllUsed} />
+          </SplitRow>
+        }
+      />
+    </ScreenLayout>
+  )
+}

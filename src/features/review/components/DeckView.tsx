@@ -1,0 +1,64 @@
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { AppButton } from '@/shared/components/controls/AppButton'
+import { TextButton } from '@/shared/components/controls/TextButton'
+import { StatusView } from '@/shared/components/feedback/StatusView'
+import { ScreenLayout } from '@/shared/components/layout/ScreenLayout'
+import { SplitRow } from '@/shared/components/layout/SplitRow'
+import { openNewItem } from '@/shared/navigation'
+import { useCanUndo } from '../hooks/useReviewActions'
+import type { ReviewDeck } from '../hooks/useReviewDeck'
+import type { ReviewQueue } from '../hooks/useReviewQueue'
+import { AnswerButtons } from './AnswerButtons'
+import { CardDeck } from './CardDeck'
+import { MonthSummary } from './MonthSummary'
+
+interface DeckViewProps {
+  header: ReactNode
+  review: ReviewQueue
+  deck: ReviewDeck
+  backupReminder: ReactNode
+}
+
+/** The cards, or the state that follows them: a completed month, or nothing to review. */
+export function DeckView({ header, review, deck, backupReminder }: DeckViewProps): ReactNode {
+  const canUndo = useCanUndo()
+  const hasCards = deck.waitingCount + deck.exitingCards.length > 0
+  const hasActiveItems = review.progress.totalCount > 0
+
+  const footer = review.summaries.length > 0 && (
+    <>
+      {hasCards && <AnswerButtons deck={deck} />}
+      <SplitRow>
+        <TextButton
+          icon="undo"
+          label="Undo last"
+          disabled={!canUndo}
+          onPress={deck.undoLastAnswer}
+        />
+        <TextButton
+          label="Review previous months"
+          onPress={() => router.navigate('/previous-months')}
+        />
+      </SplitRow>
+    </>
+  )
+
+  return (
+    <ScreenLayout isTab header={header} footer={footer}>
+      {hasCards && <CardDeck deck={deck} />}
+      {!hasCards && hasActiveItems && (
+        <MonthSummary review={review} backupReminder={backupReminder} />
+      )}
+      {!hasCards && !hasActiveItems && (
+        <StatusView
+          icon="cards-outline"
+          title="Add items to start reviewing"
+          message="Once a month, swipe each item right if you used it and left if you did not."
+        >
+          <AppButton label="Add an item" onPress={openNewItem} />
+        </StatusView>
+      )}
+    </ScreenLayout>
+  )
+}
