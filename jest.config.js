@@ -26,10 +26,21 @@ function createPlatformProject(platform) {
       '<rootDir>/test/integration/**/*.test.tsx',
       '<rootDir>/test/unit/infrastructure/device/**/*.test.ts?(x)',
     ],
+    testPathIgnorePatterns: platform === 'ios' ? ['.android.test'] : [],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/support/setupNativeModules.ts'],
-    transformIgnorePatterns: ['/node_modules/(?!@?react-native|@?expo|standard-navigation|uuid)'],
-    moduleNameMapper,
+    setupFilesAfterEnv: [
+      '<rootDir>/test/support/setupNativeModules.ts',
+      '<rootDir>/test/support/setupOffline.ts',
+      '<rootDir>/test/support/setupConsole.ts',
+    ],
+    transformIgnorePatterns: [
+      '/node_modules/(?!@?react-native|@?expo|@gorhom|@shopify|standard-navigation|uuid)',
+    ],
+    moduleNameMapper: {
+      ...moduleNameMapper,
+      // The entry that Metro resolves. The worklets of the CommonJS build do not run.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    },
   }
 }
 

@@ -27,7 +27,8 @@ export function parseAmount(text: string, decimalSeparator: string): Result<numb
   if (/^[-−]/.test(amountText)) return { success: false, error: 'The amount cannot be negative' }
   if (!/^[\d., ']+$/.test(amountText) || !/\d/.test(amountText)) return NOT_AN_AMOUNT
 
-  const decimalIndex = findDecimalIndex(amountText, normalizeCharacters(decimalSeparator))
+  // The Arabic decimal separator, normalised to a point, is never a grouping separator.
+  const decimalIndex = findDecimalIndex(amountText, text.includes('٫') ? '.' : decimalSeparator)
   const integerText = amountText.slice(0, decimalIndex)
   const fractionText = amountText.slice(decimalIndex + 1)
   if (!isValidInteger(integerText) || /\D/.test(fractionText)) return NOT_AN_AMOUNT

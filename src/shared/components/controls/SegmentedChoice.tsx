@@ -1,30 +1,58 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, useWindowDimensions } from 'react-native'
-import { SegmentedButtons } from 'react-native-paper'
-import { ChoiceChips, type ChoiceProps } from './ChoiceChips'
+import { View } from 'react-native'
+import { createThemedStyles } from '@/shared/theme/createThemedStyles'
+import { radii, sizes, spacing } from '@/shared/theme/tokens'
+import { AppText } from '../text/AppText'
+import type { ChoiceProps } from './ChoiceChips'
+import { TouchTarget } from './TouchTarget'
 
-// Above this font scale Paper truncates the labels, whereas chips wrap.
-const MAX_SEGMENTED_FONT_SCALE = 1.2
-
-export function SegmentedChoice<Value extends string>({
+/** Paper's `SegmentedButtons` is below the minimum touch target and truncates large text. */
+export function SegmentedChoice<Value>({
   options,
   value,
   onChange,
 }: ChoiceProps<Value>): ReactNode {
-  const { fontScale } = useWindowDimensions()
-  if (fontScale > MAX_SEGMENTED_FONT_SCALE) {
-    return <ChoiceChips options={options} value={value} onChange={onChange} />
-  }
-
-  const buttons = options.map((option) => ({
-    ...option,
-    accessibilityLabel: option.label,
-    labelStyle: styles.label,
-  }))
-  return <SegmentedButtons<Value> value={value} onValueChange={onChange} buttons={buttons} />
+  const styles = useStyles()
+  return (
+    <View role="radiogroup" style={styles.group}>
+      {options.map((option, index) => {
+        const isSelected = option.value === value
+        return (
+          <TouchTarget
+            key={option.label}
+            role="radio"
+            label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[
+              styles.segment,
+              index > 0 && styles.dividedSegment,
+              isSelected && styles.selectedSegment,
+            ]}
+          >
+            <AppText
+              variant="smallBold"
+              color={isSelected ? 'primary' : 'text'}
+              maxFontSizeMultiplier={1.4}
+            >
+              {option.label}
+            </AppText>
+          </TouchTarget>
+        )
+      })}
+    </View>
+  )
 }
 
-const styles = StyleSheet.create({
-  // Raises Paper's 38-point segment to the minimum touch target.
-  label: { paddingVertical: 3 },
-})
+const useStyles = createThemedStyles((colors) => ({
+  group: {
+    flexDirection: 'row',
+    borderRadius: radii.pill,
+    borderWidth: sizes.hairline,
+    borderColor: colors.outline,
+    overflow: 'hidden',
+  },
+  segment: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xs },
+  dividedSegment: { borderLeftWidth: sizes.hairline, borderLeftColor: colors.outline },
+  selectedSegment: { backgroundColor: colors.primaryContainer },
+}))

@@ -39,7 +39,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     gap: spacing.sm,
     width: '100%',
-    maxWidth: 360,
+    maxWidth: 348,
     padding: spacing.xl,
   },
   iconTile: {

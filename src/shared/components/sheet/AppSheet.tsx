@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet'
-import { type ReactNode, useEffect } from 'react'
+import { type ReactNode, useEffect, useState } from 'react'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import { Portal } from 'react-native-paper'
 import Animated, { FadeOut } from 'react-native-reanimated'
@@ -15,6 +15,7 @@ import { SplitRow } from '../layout/SplitRow'
 import { AppText } from '../text/AppText'
 import { SheetContext } from './sheet.context'
 import { SheetBackdrop } from './SheetBackdrop'
+import { SheetBackground, SheetHandle } from './SheetChrome'
 import { SheetFooter } from './SheetFooter'
 
 const ANIMATION_CONFIG = { duration: durations.sheet }
@@ -47,6 +48,7 @@ export function AppSheet({
   const registerSheet = useOverlayStore((state) => state.registerSheet)
   const hasOpenDialog = useOverlayStore((state) => state.dialog !== null)
   const confirmDiscard = useConfirmDiscard()
+  const [footerHeight, setFooterHeight] = useState(0)
   const marginHorizontal = Math.max(0, (width - sizes.maxContentWidth) / 2)
 
   async function closeIfConfirmed(): Promise<void> {
@@ -64,7 +66,7 @@ export function AppSheet({
 
   return (
     <Portal>
-      <SheetContext value={{ footer, requestGuardedClose }}>
+      <SheetContext value={{ footer, setFooterHeight, requestGuardedClose }}>
         <Animated.View
           exiting={EXIT_ANIMATION}
           aria-hidden={hasOpenDialog}
@@ -83,12 +85,12 @@ export function AppSheet({
             animationConfigs={ANIMATION_CONFIG}
             backdropComponent={SheetBackdrop}
             footerComponent={SheetFooter}
-            backgroundStyle={styles.background}
-            handleIndicatorStyle={styles.handle}
+            backgroundComponent={SheetBackground}
+            handleComponent={SheetHandle}
             style={{ marginHorizontal }}
             onClose={onClose}
           >
-            <BottomSheetScrollView enableFooterMarginAdjustment keyboardShouldPersistTaps="handled">
+            <BottomSheetScrollView stickyHeaderIndices={[0]} keyboardShouldPersistTaps="handled">
               <View style={styles.header}>
                 <SplitRow style={styles.heading}>
                   <AppText variant="section" role="heading">
@@ -98,7 +100,9 @@ export function AppSheet({
                 </SplitRow>
                 <IconAction icon="close" label="Close" onPress={requestClose} />
               </View>
-              <View style={styles.content}>{children}</View>
+              <View style={[styles.content, { paddingBottom: footerHeight + spacing.sm }]}>
+                {children}
+              </View>
             </BottomSheetScrollView>
           </BottomSheet>
         </Animated.View>
@@ -108,15 +112,14 @@ export function AppSheet({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  background: { borderRadius: radii.sheet, backgroundColor: colors.surface },
-  handle: { width: 36, backgroundColor: colors.hairline },
   header: {
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: spacing.sm,
     paddingLeft: spacing.xl,
     paddingRight: spacing.md,
+    backgroundColor: colors.surface,
   },
   heading: { flex: 1, minHeight: sizes.touchTarget },
-  content: { gap: spacing.xs, paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
+  content: { gap: spacing.xs, paddingHorizontal: spacing.xl },
 }))

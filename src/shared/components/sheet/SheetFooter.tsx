@@ -15,7 +15,10 @@ export function SheetFooter(footerProps: BottomSheetFooterProps): ReactNode {
 
   return (
     <BottomSheetFooter {...footerProps}>
-      <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.lg }]}>
+      <View
+        onLayout={({ nativeEvent }) => sheet?.setFooterHeight(nativeEvent.layout.height)}
+        style={[styles.footer, { paddingBottom: insets.bottom + spacing.lg }]}
+      >
         <MessageBar />
         <View style={styles.actions}>{sheet?.footer}</View>
       </View>

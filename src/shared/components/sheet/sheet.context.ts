@@ -2,6 +2,7 @@ import { createContext, type ReactNode, useContext } from 'react'
 
 interface SheetState {
   footer: ReactNode
+  setFooterHeight: (height: number) => void
   /** Set while closing needs a confirmation, which this function asks for. */
   requestGuardedClose?: () => void
 }
