@@ -3,7 +3,7 @@ import { badgeSchema } from '@/core/domain/badge/badge.schema'
 import { categorySchema } from '@/core/domain/category/category.schema'
 import { RejectedChangeError } from '@/core/domain/data/data.errors'
 import { findSizeError } from '@/core/domain/data/data.limits'
-import { type AppData, getItemReviews } from '@/core/domain/data/data.model'
+import type { AppData } from '@/core/domain/data/data.model'
 import { itemSchema } from '@/core/domain/item/item.schema'
 import { isMonthReview, type MonthReview } from '@/core/domain/review/review.schema'
 import { settingsSchema } from '@/core/domain/settings/settings.schema'
@@ -49,12 +49,11 @@ export function serializeCollections(
   for (const name of SINGLE_KEY_NAMES) {
     if (data[name] !== previousData?.[name]) values.set(name, serializeValue(data[name]))
   }
-  for (const { id } of data.items) {
-    const reviews = getItemReviews(data, id)
-    if (reviews !== previousData?.reviewsByItemId.get(id)) {
-      values.set(getReviewsName(id), serializeValue(reviews))
+  data.reviewsByItemId.forEach((reviews, itemId) => {
+    if (reviews !== previousData?.reviewsByItemId.get(itemId)) {
+      values.set(getReviewsName(itemId), serializeValue(reviews))
     }
-  }
+  })
   return values
 }
 

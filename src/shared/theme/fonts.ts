@@ -1,7 +1,7 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons'
 import { Manrope_500Medium } from '@expo-google-fonts/manrope/500Medium'
 import { Manrope_700Bold } from '@expo-google-fonts/manrope/700Bold'
 import { Manrope_800ExtraBold } from '@expo-google-fonts/manrope/800ExtraBold'
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons'
 import { fontFamilies } from './typography'
 
 export const fontAssets = {

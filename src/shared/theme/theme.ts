@@ -1,5 +1,5 @@
 import { DarkTheme, DefaultTheme, type Theme as NavigationTheme } from 'expo-router'
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper'
+import { configureFonts, type MD3Theme } from 'react-native-paper'
 import { type AppColors, darkColors, lightColors } from './colors'
 import { palette } from './palette'
 import { fontFamilies } from './typography'
@@ -7,7 +7,8 @@ import { fontFamilies } from './typography'
 export interface AppTheme {
   isDark: boolean
   colors: AppColors
-  paper: MD3Theme
+  /** Paper supplies the rest. Importing its base themes would bundle all of its components. */
+  paper: Pick<MD3Theme, 'dark' | 'colors' | 'fonts'>
   navigation: NavigationTheme
 }
 
@@ -73,7 +74,7 @@ function createTheme(isDark: boolean): AppTheme {
     isDark,
     colors,
     paper: {
-      ...(isDark ? MD3DarkTheme : MD3LightTheme),
+      dark: isDark,
       colors: toPaperColors(colors, inverseColors),
       fonts: paperFonts,
     },

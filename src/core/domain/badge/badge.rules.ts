@@ -1,10 +1,10 @@
 import { groupByItemId } from '../common/collection'
 import { applyChanges, type DataChanges, listChangedItemIds } from '../data/data.changes'
-import { type AppData, getItemReviews } from '../data/data.model'
+import { type AppData, selectItems } from '../data/data.model'
 import { isGoalReached } from '../item/item.goal'
 import { listCostsPerUsedMonth } from '../item/item.metrics'
 import { listStreakLengths } from '../item/item.streak'
-import { type ItemSummary, summarizeItem } from '../item/item.summary'
+import { type ItemSummary, summarizeItems } from '../item/item.summary'
 import { fromMonthIndex, type Month } from '../month/month'
 import { type Badge, BADGE_KINDS, type BadgeKind } from './badge.schema'
 
@@ -31,18 +31,12 @@ export function listDueBadgesAfterChanges(
   changes: DataChanges,
   currentMonth: Month,
 ): BadgeAward[] {
-  const changedData = applyChanges(data, changes)
-  const itemIds = listChangedItemIds(changes)
-  const badgesByItemId = groupByItemId(
-    changedData.badges.filter(({ itemId }) => itemIds.has(itemId)),
-  )
+  const changedData = applyChanges(selectItems(data, listChangedItemIds(changes)), changes)
+  const badgesByItemId = groupByItemId(changedData.badges)
 
-  return changedData.items
-    .filter((item) => itemIds.has(item.id))
-    .flatMap((item) => {
-      const summary = summarizeItem(item, getItemReviews(changedData, item.id), currentMonth)
-      return listDueBadges(summary, badgesByItemId.get(item.id) ?? [])
-    })
+  return summarizeItems(changedData, currentMonth).flatMap((summary) =>
+    listDueBadges(summary, badgesByItemId.get(summary.item.id) ?? []),
+  )
 }
 
 /** The first timeline offset at which the badge's condition held, or -1 if it is not earned. */

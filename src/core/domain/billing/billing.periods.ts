@@ -1,3 +1,4 @@
+import { type BillingChange, getStartMonth, type ItemFields } from '../item/item.schema'
 import { divideAmount } from '../money/money'
 import {
   fromMonthIndex,
@@ -6,7 +7,6 @@ import {
   MONTHS_PER_YEAR,
   toMonthIndex,
 } from '../month/month'
-import { type BillingChange, getStartMonth, type ItemFields } from '../item/item.schema'
 
 export interface BillingPlan {
   priceMinor: number

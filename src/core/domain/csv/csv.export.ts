@@ -1,11 +1,11 @@
 import { unparse } from 'papaparse'
 import { getBillingPlan } from '../billing/billing.periods'
 import type { Category } from '../category/category.schema'
+import { ITEM_TYPE_LABELS, MONTH_STATE_LABELS, OWNERSHIP_STATUS_LABELS } from '../item/item.labels'
 import { getOwnershipStatus } from '../item/item.ownership'
 import type { ItemSummary } from '../item/item.summary'
 import { toDecimalText } from '../money/money'
 import { fromMonthIndex } from '../month/month'
-import { ITEM_TYPE_LABELS, MONTH_STATE_LABELS, OWNERSHIP_STATUS_LABELS } from '../item/item.labels'
 import { FORMULA_PATTERN } from './csv.cells'
 import { CSV_FIELD_LABELS } from './csv.columns'
 

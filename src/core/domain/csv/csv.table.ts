@@ -1,4 +1,4 @@
-import { parse } from 'papaparse'
+import { parse, type ParseResult } from 'papaparse'
 import type { Result } from '../common/result'
 import { matchColumns } from './csv.columns'
 
@@ -34,14 +34,11 @@ export function parseCsvTable(fileText: string): Result<CsvTable> {
   // UTF-16 and workbooks can pass as UTF-8, but not without NUL characters.
   if (fileText.includes('\0')) return { success: false, error: NOT_CSV_MESSAGE }
 
-  const text = fileText.replace(/\r*\n|\r/g, '\n')
+  const text = fileText.replaceAll('\r\n', '\n').replaceAll('\r', '\n')
   const header = findHeader(text)
   if (!header) return { success: false, error: 'The file is empty' }
 
-  const { data, errors } = parse<string[]>(text, {
-    delimiter: header.delimiter,
-    transform: trimCell,
-  })
+  const { data, errors } = parseRows(text, header.delimiter)
   if (errors[0]) {
     return {
       success: false,
@@ -70,11 +67,7 @@ export function parseCsvTable(fileText: string): Result<CsvTable> {
  */
 function findHeader(text: string): HeaderCandidate | undefined {
   const candidates = DELIMITERS.flatMap((delimiter) => {
-    const { data } = parse<string[]>(text, {
-      delimiter,
-      preview: MAX_HEADER_ROW_NUMBER,
-      transform: trimCell,
-    })
+    const { data } = parseRows(text, delimiter, MAX_HEADER_ROW_NUMBER)
     return data.map((headers, rowIndex) => ({
       delimiter,
       rowIndex,
@@ -94,6 +87,12 @@ function findHeader(text: string): HeaderCandidate | undefined {
     )[0]
 }
 
-function trimCell(cell: string): string {
-  return cell.trim()
+function parseRows(text: string, delimiter: string, maxRowCount?: number): ParseResult<string[]> {
+  // Without `newline`, papaparse detects it with a search that takes seconds on Hermes.
+  return parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    preview: maxRowCount,
+    transform: (cell) => cell.trim(),
+  })
 }

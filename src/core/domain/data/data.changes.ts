@@ -4,7 +4,7 @@ import { groupByItemId } from '../common/collection'
 import type { Item } from '../item/item.schema'
 import type { MonthReview, ReviewKey } from '../review/review.schema'
 import type { Settings } from '../settings/settings.schema'
-import { type AppData, getItemReviews } from './data.model'
+import { type AppData, getItemReviews, selectItems } from './data.model'
 
 /** The writes of one user action. A saved record is added, or replaces the one with its key. */
 export interface DataChanges {
@@ -30,14 +30,8 @@ export function applyChanges(data: AppData, changes: DataChanges): AppData {
 
 /** Removes an item together with its reviews and badges. */
 export function removeItem(data: AppData, itemId: string): AppData {
-  const reviewsByItemId = new Map(data.reviewsByItemId)
-  reviewsByItemId.delete(itemId)
-  return {
-    ...data,
-    items: data.items.filter((item) => item.id !== itemId),
-    reviewsByItemId,
-    badges: data.badges.filter((badge) => badge.itemId !== itemId),
-  }
+  const otherIds = data.items.map((item) => item.id).filter((id) => id !== itemId)
+  return selectItems(data, new Set(otherIds))
 }
 
 export function listChangedItemIds(changes: DataChanges): Set<string> {

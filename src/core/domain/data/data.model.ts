@@ -24,3 +24,14 @@ export function getItemReviews(data: AppData, itemId: string): readonly MonthRev
 export function findReview(data: AppData, { itemId, month }: ReviewKey): MonthReview | null {
   return getItemReviews(data, itemId).find((review) => review.month === month) ?? null
 }
+
+/** Keeps only the given items, with their reviews and badges. */
+export function selectItems(data: AppData, itemIds: ReadonlySet<string>): AppData {
+  const items = data.items.filter((item) => itemIds.has(item.id))
+  return {
+    ...data,
+    items,
+    reviewsByItemId: new Map(items.map(({ id }) => [id, getItemReviews(data, id)])),
+    badges: data.badges.filter((badge) => itemIds.has(badge.itemId)),
+  }
+}

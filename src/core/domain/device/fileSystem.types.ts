@@ -1,7 +1,7 @@
 export const CACHE_DIRECTORIES = ['exports', 'snapshots'] as const
 
 /** A directory in the app's cache, which no cloud backup includes and the phone may clear. */
-export type CacheDirectory = (typeof CACHE_DIRECTORIES)[number]
+type CacheDirectory = (typeof CACHE_DIRECTORIES)[number]
 
 export interface TextFile {
   name: string

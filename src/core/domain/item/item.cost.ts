@@ -1,12 +1,12 @@
-import { sumBy } from '../common/collection'
-import { divideAmount } from '../money/money'
-import { type MonthIndex, toMonthIndex } from '../month/month'
 import {
   type BillingPeriod,
   countCharges,
   getLastPaidIndex,
   listBillingPeriods,
 } from '../billing/billing.periods'
+import { sumBy } from '../common/collection'
+import { divideAmount } from '../money/money'
+import { type MonthIndex, toMonthIndex } from '../month/month'
 import type { ItemFields } from './item.schema'
 
 export interface ItemCost {

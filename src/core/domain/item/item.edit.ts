@@ -1,5 +1,5 @@
-import type { MonthReview } from '../review/review.schema'
 import { getBillingPlan } from '../billing/billing.periods'
+import type { MonthReview } from '../review/review.schema'
 import { isMonthOwned } from './item.ownership'
 import { findMonthRangeError, getStartMonth, type Item, type ItemPatch } from './item.schema'
 

@@ -1,5 +1,5 @@
-import type { ItemSort } from '../settings/settings.schema'
 import { calculateMonthlyFee, getBillingPlan } from '../billing/billing.periods'
+import type { ItemSort } from '../settings/settings.schema'
 import type { ItemSummary } from './item.summary'
 
 export type NameComparator = (first: string, second: string) => number

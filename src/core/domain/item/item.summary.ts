@@ -30,13 +30,14 @@ export function summarizeItems(
   currentMonth: Month,
   previousSummaries: readonly ItemSummary[] = [],
 ): ItemSummary[] {
-  const previousByItem = new Map<Item, ItemSummary>()
-  for (const summary of previousSummaries) previousByItem.set(summary.item, summary)
-
-  return data.items.map((item) => {
+  return data.items.map((item, index) => {
     const reviews = getItemReviews(data, item.id)
-    const previous = previousByItem.get(item)
-    const isUnchanged = previous?.reviews === reviews && previous.currentMonth === currentMonth
+    // Items keep their order, so only a deletion moves one, by one index.
+    const previous = previousSummaries[previousSummaries[index]?.item === item ? index : index + 1]
+    const isUnchanged =
+      previous?.item === item &&
+      previous.reviews === reviews &&
+      previous.currentMonth === currentMonth
     return isUnchanged ? previous : summarizeItem(item, reviews, currentMonth)
   })
 }

@@ -21,6 +21,7 @@ export function createAmountTextSchema(
       const result = parseAmount(text, decimalSeparator)
       if (result.success) return result.data
       context.addIssue(result.error)
+      // eslint-disable-next-line @typescript-eslint/no-unsafe-never -- zod's marker for "no value"
       return z.NEVER
     })
     .pipe(amountSchema)

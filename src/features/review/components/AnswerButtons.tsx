@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
+import { MONTH_STATE_LABELS } from '@/core/domain/item/item.labels'
 import type { ReviewStatus } from '@/core/domain/review/review.schema'
 import { AppButton } from '@/shared/components/controls/AppButton'
 import { ButtonRow } from '@/shared/components/controls/ButtonRow'
-import { MONTH_STATE_LABELS } from '@/core/domain/item/item.labels'
 import type { ReviewDeck } from '../hooks/useReviewDeck'
 
 export function AnswerButtons({ deck }: { deck: ReviewDeck }): ReactNode {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { MONTH_STATE_LABELS } from '@/core/domain/item/item.labels'
 import { getMonthState, type Timeline } from '@/core/domain/item/item.timeline'
 import { addMonths, listMonths, type Month, toMonthIndex } from '@/core/domain/month/month'
 import { MonthCell } from '@/shared/components/item/MonthCell'
-import { MONTH_STATE_LABELS } from '@/core/domain/item/item.labels'
 import { useFormatter } from '@/shared/providers/FormatterProvider'
 import { sizes, spacing } from '@/shared/theme/tokens'
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
 import Animated, { clamp, type SharedValue, useAnimatedStyle } from 'react-native-reanimated'
+import { MONTH_STATE_LABELS } from '@/core/domain/item/item.labels'
 import type { ReviewStatus } from '@/core/domain/review/review.schema'
 import { AppText } from '@/shared/components/text/AppText'
-import { MONTH_STATE_LABELS } from '@/core/domain/item/item.labels'
 import { createThemedStyles } from '@/shared/theme/createThemedStyles'
 import { radii, spacing } from '@/shared/theme/tokens'
 

@@ -28,42 +28,23 @@ export function SpendingChart({ spending, selectedIndex, width }: SpendingChartP
   )
   const toHeight = (amountMinor: number): number => (amountMinor / largestMinor) * MAX_BAR_HEIGHT
 
+  const highlightFrame = { x: selectedIndex * columnWidth, width: columnWidth, height: BASELINE + spacing.xs }
+
+  function renderSegment(centerX: number, baseMinor: number, amountMinor: number, fill: string): ReactNode {
+    if (amountMinor === 0) return null
+    const position = { x: centerX - barWidth / 2, y: BASELINE - toHeight(baseMinor + amountMinor) }
+    return <Rect {...position} width={barWidth} height={toHeight(amountMinor)} rx={2} fill={fill} stroke={colors.primary} />
+  }
+
   return (
     <Svg width="100%" height={HEIGHT}>
-      <Rect
-        x={selectedIndex * columnWidth}
-        width={columnWidth}
-        height={BASELINE + spacing.xs}
-        rx={radii.cell}
-        fill={colors.surfaceVariant}
-      />
+      <Rect {...highlightFrame} rx={radii.cell} fill={colors.surfaceVariant} />
       {spending.map(({ month, purchasesMinor, subscriptionsMinor }, index) => {
         const centerX = (index + 0.5) * columnWidth
-        const boundaryY = BASELINE - toHeight(subscriptionsMinor)
-        const barProps = {
-          x: centerX - barWidth / 2,
-          width: barWidth,
-          rx: 2,
-          stroke: colors.primary,
-        }
         return (
           <Fragment key={month}>
-            {purchasesMinor > 0 && (
-              <Rect
-                {...barProps}
-                y={boundaryY - toHeight(purchasesMinor)}
-                height={toHeight(purchasesMinor)}
-                fill={colors.primaryContainer}
-              />
-            )}
-            {subscriptionsMinor > 0 && (
-              <Rect
-                {...barProps}
-                y={boundaryY}
-                height={toHeight(subscriptionsMinor)}
-                fill={colors.primary}
-              />
-            )}
+            {renderSegment(centerX, subscriptionsMinor, purchasesMinor, colors.primaryContainer)}
+            {renderSegment(centerX, 0, subscriptionsMinor, colors.primary)}
             {index % 2 === 1 && (
               <ChartLabel x={centerX} y={HEIGHT - spacing.xs} anchor="middle">
                 {formatShortMonthName(month)}

@@ -43,8 +43,8 @@ export function SubscriptionSection({
       <InsightCards
         insights={renewals}
         describeInsight={({ item, month, priceMinor }) => ({
-          title: `${item.name}: renews in ${formatMonthName(month)}`,
-          detail: `${formatAmount(priceMinor)} is due then.`,
+          title: item.name,
+          detail: `Renews in ${formatMonthName(month)} for ${formatAmount(priceMinor)}.`,
         })}
       />
     </ContentSection>

@@ -20,7 +20,7 @@ export function IconField({ value, onChange }: FieldProps<string>): ReactNode {
   const styles = useStyles()
   return (
     <FieldRow label="Icon" hasUnderline={false}>
-      <ScrollView horizontal persistentScrollbar keyboardShouldPersistTaps="handled">
+      <ScrollView horizontal persistentScrollbar keyboardShouldPersistTaps="handled" style={styles.scrollView}>
         <View style={styles.grid}>
           {ICON_ROWS.map((icons, rowIndex) => (
             <View key={rowIndex} style={styles.row}>
@@ -49,8 +49,10 @@ export function IconField({ value, onChange }: FieldProps<string>): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  grid: { gap: spacing.xs, paddingVertical: spacing.sm },
-  row: { flexDirection: 'row', gap: spacing.sm },
+  // Reaches the sheet's edges, where a cut-off column shows that the grid scrolls.
+  scrollView: { marginHorizontal: -spacing.xl },
+  grid: { gap: spacing.xs, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.xs },
   option: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.button },
   selectedOption: {
     borderWidth: sizes.hairline,

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
+import { MONTH_STATE_LABELS } from '@/core/domain/item/item.labels'
 import type { ItemSummary } from '@/core/domain/item/item.summary'
 import { getMonthState } from '@/core/domain/item/item.timeline'
 import { listMonthsOfYear, type Month, toMonthIndex } from '@/core/domain/month/month'
@@ -8,7 +9,6 @@ import { MonthCell } from '@/shared/components/item/MonthCell'
 import { MonthGrid } from '@/shared/components/layout/MonthGrid'
 import { SplitRow } from '@/shared/components/layout/SplitRow'
 import { AppText } from '@/shared/components/text/AppText'
-import { MONTH_STATE_LABELS } from '@/core/domain/item/item.labels'
 import { useFormatter } from '@/shared/providers/FormatterProvider'
 
 interface HistoryYearProps {

@@ -1,9 +1,9 @@
 import { useRef } from 'react'
 import { AccessibilityInfo } from 'react-native'
+import { MONTH_STATE_LABELS } from '@/core/domain/item/item.labels'
 import type { Month } from '@/core/domain/month/month'
 import type { ReviewChange } from '@/core/domain/review/review.change'
 import { cycleReviewStatus } from '@/core/services/review.service'
-import { MONTH_STATE_LABELS } from '@/core/domain/item/item.labels'
 import { useHaptics } from '@/shared/hooks/useHaptics'
 import { useRunAction } from '@/shared/hooks/useRunAction'
 
