@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native'
+import type { Item } from '@/core/domain/item/item.schema'
 import {
   buildExtraCost,
   buildItem,
@@ -9,7 +10,6 @@ import {
 } from '@test/support/builders'
 import { renderApp } from '@test/support/renderApp'
 import { fillFields, press, selectMonth, selectOption } from '@test/support/userEvents'
-import type { Item } from '@/core/domain/item/item.schema'
 
 function openItem(item: Item, reviews = buildReviews(item, 'used', '2026-01', '2026-03')) {
   return renderApp({ items: [item], reviews }, `/items/${item.id}`)

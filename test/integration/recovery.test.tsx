@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native'
+import { saveDailySnapshot } from '@/core/services/snapshot.service'
 import { buildItem, buildItems } from '@test/support/builders'
 import { readFixture } from '@test/support/fixtures'
 import { setAppState } from '@test/support/operatingSystem'
@@ -6,7 +7,6 @@ import { getItemCard, listCardNames } from '@test/support/queries'
 import { launchApp, renderApp } from '@test/support/renderApp'
 import { createTestContext, setPickedFile } from '@test/support/testContext'
 import { press } from '@test/support/userEvents'
-import { saveDailySnapshot } from '@/core/services/snapshot.service'
 
 /** Launches on storage that held one item, and a snapshot of it, before `corruptValues` ran. */
 async function launchCorruptApp(
@@ -98,7 +98,7 @@ it('keeps the snapshot when the user starts again from an empty store', async ()
 it('recovers from a render error with "Try again"', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation()
   const compareGetter = jest
-    .spyOn(Intl.Collator.prototype, 'compare' as never, 'get')
+    .spyOn(Intl.Collator.prototype as { compare: unknown }, 'compare', 'get')
     .mockImplementation(() => {
       throw new Error('compare failed by request')
     })

@@ -1,7 +1,7 @@
+import * as goalRules from '@/core/domain/item/item.goal'
 import { buildItem, buildItems } from '@test/support/builders'
 import { recordCommit, renderApp } from '@test/support/renderApp'
 import { flushAsyncWork, openTab, swipeCard } from '@test/support/userEvents'
-import * as goalRules from '@/core/domain/item/item.goal'
 
 it('commits no React render during a drag', async () => {
   await renderApp({ items: buildItems(2) }, '/review')

@@ -28,12 +28,30 @@ export function SpendingChart({ spending, selectedIndex, width }: SpendingChartP
   )
   const toHeight = (amountMinor: number): number => (amountMinor / largestMinor) * MAX_BAR_HEIGHT
 
-  const highlightFrame = { x: selectedIndex * columnWidth, width: columnWidth, height: BASELINE + spacing.xs }
+  const highlightFrame = {
+    x: selectedIndex * columnWidth,
+    width: columnWidth,
+    height: BASELINE + spacing.xs,
+  }
 
-  function renderSegment(centerX: number, baseMinor: number, amountMinor: number, fill: string): ReactNode {
+  function renderSegment(
+    centerX: number,
+    baseMinor: number,
+    amountMinor: number,
+    fill: string,
+  ): ReactNode {
     if (amountMinor === 0) return null
     const position = { x: centerX - barWidth / 2, y: BASELINE - toHeight(baseMinor + amountMinor) }
-    return <Rect {...position} width={barWidth} height={toHeight(amountMinor)} rx={2} fill={fill} stroke={colors.primary} />
+    return (
+      <Rect
+        {...position}
+        width={barWidth}
+        height={toHeight(amountMinor)}
+        rx={2}
+        fill={fill}
+        stroke={colors.primary}
+      />
+    )
   }
 
   return (

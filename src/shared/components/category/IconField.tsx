@@ -20,7 +20,12 @@ export function IconField({ value, onChange }: FieldProps<string>): ReactNode {
   const styles = useStyles()
   return (
     <FieldRow label="Icon" hasUnderline={false}>
-      <ScrollView horizontal persistentScrollbar keyboardShouldPersistTaps="handled" style={styles.scrollView}>
+      <ScrollView
+        horizontal
+        persistentScrollbar
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrollView}
+      >
         <View style={styles.grid}>
           {ICON_ROWS.map((icons, rowIndex) => (
             <View key={rowIndex} style={styles.row}>

@@ -13,12 +13,10 @@ function createPickedCopy() {
   const copy = new File(Paths.cache, 'DocumentPicker', 'copy.json')
   copy.create({ intermediates: true })
   copy.write('12345')
-  jest
-    .mocked(getDocumentAsync)
-    .mockResolvedValueOnce({
-      canceled: false,
-      assets: [{ uri: copy.uri, name: 'backup.json', lastModified: 0 }],
-    })
+  jest.mocked(getDocumentAsync).mockResolvedValueOnce({
+    canceled: false,
+    assets: [{ uri: copy.uri, name: 'backup.json', lastModified: 0 }],
+  })
   return copy
 }
 

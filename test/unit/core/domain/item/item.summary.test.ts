@@ -1,4 +1,4 @@
-import { applyChanges } from '@/core/domain/data/data.changes'
+import { applyChanges, removeItem } from '@/core/domain/data/data.changes'
 import { summarizeItems } from '@/core/domain/item/item.summary'
 import {
   buildData,
@@ -21,6 +21,12 @@ it('recalculates the item whose reviews changed', () => {
 
 it('reuses the summary of an unchanged item', () => {
   expect(summarizeItems(reviewedData, CURRENT_MONTH, previousSummaries)[1]).toBe(
+    previousSummaries[1],
+  )
+})
+
+it('reuses the summaries after a deleted item', () => {
+  expect(summarizeItems(removeItem(data, bike.id), CURRENT_MONTH, previousSummaries)[0]).toBe(
     previousSummaries[1],
   )
 })
