@@ -65,7 +65,7 @@ describe('an import', () => {
     await pickBackup()
 
     expect(
-      screen.getByText(/Oct 1\d, 2026.* has 3 items\. It replaces the 1 item /),
+      screen.getByText(/Oct 1\d, 2026.* has 3 items, and this phone has 1 item\./),
     ).toBeOnTheScreen()
   })
 

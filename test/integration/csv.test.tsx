@@ -97,6 +97,12 @@ it('shows the conversion of a weekly price', async () => {
   expect(screen.getByText('Converted from $15.00 every week')).toBeOnTheScreen()
 })
 
+it('says that prices in several currencies are not converted', async () => {
+  await openPreview('Name,Price\nDesk,€300\nLamp,$40\nRug,free')
+
+  expect(screen.getByText(/^The prices are in € and \$\. /)).toBeOnTheScreen()
+})
+
 it('asks for "CSV UTF-8" when the file is a workbook', async () => {
   await openPreview(Uint8Array.of(0x50, 0x4b, 0x03, 0x04, 0xff, 0xfe))
 

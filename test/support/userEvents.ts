@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
+import { Platform } from 'react-native'
 import { State } from 'react-native-gesture-handler'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 import { durations } from '@/shared/theme/tokens'
@@ -27,7 +28,7 @@ export function selectOption(name: Name) {
 }
 
 export function openTab(name: 'Items' | 'Review' | 'Statistics') {
-  return press(new RegExp(`^${name}`), 'tab')
+  return press(new RegExp(`^${name}(, \\d+ left)?$`), Platform.OS === 'ios' ? 'button' : 'tab')
 }
 
 export async function fillFields(textsByLabel: Record<string, string>) {

@@ -33,13 +33,7 @@ export function ReviewScreen({ backupReminder }: ReviewScreenProps): ReactNode {
   return (
     <>
       {prefersChecklist && queue.length > 0 ? (
-        <ChecklistView
-          key={month}
-          header={header}
-          queue={queue}
-          month={month}
-          onUndo={deck.undoLastAnswer}
-        />
+        <ChecklistView key={month} header={header} review={review} onUndo={deck.undoLastAnswer} />
       ) : (
         <DeckView header={header} review={review} deck={deck} backupReminder={backupReminder} />
       )}

@@ -1,5 +1,6 @@
 import { AccessibilityInfo, Keyboard } from 'react-native'
 import { createStore, type StoreApi } from 'zustand'
+import { durations } from '../theme/tokens'
 
 interface MessageAction {
   label: string
@@ -44,6 +45,7 @@ export interface OverlayState {
 
 export function createOverlayStore(): StoreApi<OverlayState> {
   let messageCount = 0
+  let messageTimer: ReturnType<typeof setTimeout> | undefined
 
   return createStore<OverlayState>((set, get) => ({
     message: null,
@@ -54,6 +56,11 @@ export function createOverlayStore(): StoreApi<OverlayState> {
       messageCount += 1
       set({ message: { id: messageCount, text, action } })
       AccessibilityInfo.announceForAccessibility(text)
+      clearTimeout(messageTimer)
+      messageTimer = setTimeout(
+        get().hideMessage,
+        action ? durations.messageWithAction : durations.message,
+      )
     },
 
     hideMessage: () => set({ message: null }),

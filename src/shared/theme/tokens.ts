@@ -12,4 +12,11 @@ export const sizes = {
 } as const
 
 /** In milliseconds. */
-export const durations = { fade: 150, sheet: 250, cardExit: 250, progress: 400 } as const
+export const durations = {
+  fade: 150,
+  sheet: 250,
+  cardExit: 250,
+  progress: 400,
+  message: 4_000,
+  messageWithAction: 10_000,
+} as const

@@ -22,5 +22,5 @@ export type TextVariant = keyof typeof textVariants
 
 /** Headings and figures grow less than body text, as in both platforms' own type scales. */
 export function getMaxFontScale(variant: TextVariant): number {
-  return textVariants[variant].fontSize >= textVariants.statistic.fontSize ? 1.5 : 2
+  return textVariants[variant].fontSize >= textVariants.section.fontSize ? 1.5 : 2
 }

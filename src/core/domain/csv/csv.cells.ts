@@ -50,3 +50,9 @@ export function parseBooleanCell(cell: string): Result<boolean> {
   if (/^(no|n|false|0)$/i.test(cell)) return { success: true, data: false }
   return { success: false, error: 'Write Yes or No' }
 }
+
+/** The distinct currency symbols and codes around the valid amounts among `cells`. */
+export function listCurrencyMarks(cells: readonly string[]): string[] {
+  const marks = new Set(cells.map((cell) => cell.replace(/[\d\s.,'’]/g, '')))
+  return [...marks].filter((mark) => mark !== '' && parseAmount(`${mark} 1`, '.').success)
+}

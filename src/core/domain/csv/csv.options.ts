@@ -1,5 +1,5 @@
 import type { Month } from '../month/month'
-import { detectDecimalSeparator, isAmbiguousAmount } from './csv.cells'
+import { detectDecimalSeparator, isAmbiguousAmount, listCurrencyMarks } from './csv.cells'
 import { type ColumnMapping, type CsvField, matchColumns } from './csv.columns'
 import { type BillingCycle, inferCycleFromHeader } from './csv.cycle'
 import { type DateOrder, detectDateOrder } from './csv.dates'
@@ -32,6 +32,7 @@ export interface ColumnFormats {
   /** The date columns whose order only the user can tell, whether answered or not. */
   ambiguousDateFields: CsvField[]
   hasAmbiguousAmounts: boolean
+  priceCurrencyMarks: string[]
 }
 
 export function createDefaultOptions(
@@ -58,14 +59,15 @@ export function getCell(cells: readonly string[], columnIndex: number | undefine
 
 /** Decides each column's format from all of its cells, so that no cell is guessed on its own. */
 export function detectColumnFormats({ rows }: CsvTable, options: CsvImportOptions): ColumnFormats {
+  const listCells = (field: CsvField): string[] =>
+    rows.map(({ cells }) => getCell(cells, options.columns[field])).filter(Boolean)
   const formats: ColumnFormats = {
     dateOrders: {},
     decimalSeparators: {},
     ambiguousDateFields: [],
     hasAmbiguousAmounts: false,
+    priceCurrencyMarks: listCurrencyMarks(listCells('price')),
   }
-  const listCells = (field: CsvField): string[] =>
-    rows.map(({ cells }) => getCell(cells, options.columns[field])).filter(Boolean)
 
   for (const field of DATE_FIELDS) {
     const order = detectDateOrder(listCells(field))

@@ -23,12 +23,10 @@ export function useBackupRestore(reason: 'import' | 'restore'): (text: string) =
 
   function confirmReplacement({ exportedAt, items }: Backup): Promise<boolean> {
     const storedText =
-      storedItemCount === null
-        ? 'everything'
-        : `the ${formatCount(storedItemCount, 'item')} and everything else`
+      storedItemCount === null ? '' : `, and this phone has ${formatCount(storedItemCount, 'item')}`
     return confirm({
       title: 'Replace all data?',
-      message: `The copy from ${formatDateTime(new Date(exportedAt))} has ${formatCount(items.length, 'item')}. It replaces ${storedText} that Wellused holds on this phone.`,
+      message: `The copy from ${formatDateTime(new Date(exportedAt))} has ${formatCount(items.length, 'item')}${storedText}. The copy replaces everything in Wellused, settings included.`,
       confirmLabel: 'Replace',
       isDestructive: true,
     })

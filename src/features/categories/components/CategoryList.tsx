@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react'
 import { AccessibilityInfo } from 'react-native'
+import { Gesture } from 'react-native-gesture-handler'
 import ReorderableList, {
   reorderItems,
   type ReorderableListReorderEvent,
@@ -13,6 +14,8 @@ import { CategoryRow } from './CategoryRow'
 export function CategoryList({ onEdit }: { onEdit: (category: Category) => void }): ReactNode {
   const storedCategories = useAppStore((state) => state.data.categories)
   const runAction = useRunAction()
+  // Vertical only, so that the list does not capture the back gesture on iOS.
+  const [panGesture] = useState(() => Gesture.Pan().activeOffsetY([-5, 5]).failOffsetX([-20, 20]))
   // Shown during the write, so that a dropped row does not jump back to its old index first.
   const [pendingCategories, setPendingCategories] = useState<Category[] | null>(null)
   const categories = pendingCategories ?? [...storedCategories]
@@ -30,6 +33,7 @@ export function CategoryList({ onEdit }: { onEdit: (category: Category) => void 
     <ReorderableList
       data={categories}
       keyExtractor={({ id }) => id}
+      panGesture={panGesture}
       onReorder={moveCategory}
       renderItem={({ item, index }) => (
         <CategoryRow

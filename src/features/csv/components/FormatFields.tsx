@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react'
 import { CSV_FIELD_LABELS } from '@/core/domain/csv/csv.columns'
+import { NoticeCard } from '@/shared/components/feedback/NoticeCard'
 import { ChoiceField } from '@/shared/components/form/ChoiceField'
+import { formatList } from '@/shared/format/phrases'
 import type { CsvPreview } from '../hooks/useCsvPreview'
 
 const DATE_ORDER_OPTIONS = [
@@ -38,6 +40,12 @@ export function FormatFields({
           options={SEPARATOR_OPTIONS}
           value={options.decimalSeparator}
           onChange={(decimalSeparator) => updateOptions({ decimalSeparator })}
+        />
+      )}
+      {plan.formats.priceCurrencyMarks.length > 1 && (
+        <NoticeCard
+          icon="alert-outline"
+          text={`The prices are in ${formatList(plan.formats.priceCurrencyMarks)}. They are imported as written, not converted.`}
         />
       )}
     </>

@@ -1,20 +1,29 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { useLayoutWidth } from '@/shared/hooks/useLayoutWidth'
 import { createThemedStyles } from '@/shared/theme/createThemedStyles'
 import { radii, sizes, spacing } from '@/shared/theme/tokens'
 import type { ReviewDeck } from '../hooks/useReviewDeck'
 import { SwipeCard } from './SwipeCard'
 
+const MIN_CARD_HEIGHT = 336
+const MAX_CARD_HEIGHT = 500
+
 export function CardDeck({ deck }: { deck: ReviewDeck }): ReactNode {
   const styles = useStyles()
   const { width, onLayout } = useLayoutWidth()
+  const { fontScale } = useWindowDimensions()
   const [topCard] = deck.waitingCards
   const cardsFromBottom = [...deck.waitingCards].reverse().concat(deck.exitingCards)
 
   return (
     <View style={styles.container} onLayout={onLayout}>
-      <View style={styles.stack}>
+      <View
+        style={[
+          styles.stack,
+          { minHeight: MIN_CARD_HEIGHT * fontScale, maxHeight: MAX_CARD_HEIGHT * fontScale },
+        ]}
+      >
         {deck.waitingCount > 2 && <View style={[styles.lowerCard, styles.thirdCard]} />}
         {deck.waitingCount > 1 && <View style={[styles.lowerCard, styles.secondCard]} />}
         {cardsFromBottom.map((card) => (
@@ -35,14 +44,15 @@ export function CardDeck({ deck }: { deck: ReviewDeck }): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   container: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    // The swipe distances are fractions of the full screen width.
+    marginHorizontal: -spacing.lg,
     paddingHorizontal: spacing.xl,
     paddingTop: spacing.md,
-    paddingBottom: spacing.xl,
   },
-  stack: { flex: 1, width: '100%', maxWidth: 420, maxHeight: 500 },
+  stack: { flexGrow: 1, width: '100%', maxWidth: 420 },
   lowerCard: {
     position: 'absolute',
     height: '50%',

@@ -1,6 +1,4 @@
 import type { ReactNode } from 'react'
-import type { ItemSummary } from '@/core/domain/item/item.summary'
-import type { Month } from '@/core/domain/month/month'
 import { saveReviewBatch } from '@/core/services/review.service'
 import { AppButton } from '@/shared/components/controls/AppButton'
 import { TextButton } from '@/shared/components/controls/TextButton'
@@ -15,16 +13,18 @@ import { useFormatter } from '@/shared/providers/FormatterProvider'
 import { useOverlayStore } from '@/shared/store/stores'
 import { useReviewActions } from '../hooks/useReviewActions'
 import { useReviewChecklist } from '../hooks/useReviewChecklist'
+import type { ReviewQueue } from '../hooks/useReviewQueue'
+import { CatchUpNotice } from './CatchUpNotice'
 import { ChecklistRow } from './ChecklistRow'
 
 interface ChecklistViewProps {
   header: ReactNode
-  queue: readonly ItemSummary[]
-  month: Month
+  review: ReviewQueue
   onUndo: () => void
 }
 
-export function ChecklistView({ header, queue, month, onUndo }: ChecklistViewProps): ReactNode {
+export function ChecklistView({ header, review, onUndo }: ChecklistViewProps): ReactNode {
+  const { queue, month, overdueMonths } = review
   const { formatMonthName } = useFormatter()
   const { saveUndoably } = useReviewActions()
   const { entries, setStatus, markAllUsed } = useReviewChecklist(queue, month)
@@ -61,10 +61,13 @@ export function ChecklistView({ header, queue, month, onUndo }: ChecklistViewPro
         getKey={({ summary }) => summary.item.id}
         renderRow={(entry) => <ChecklistRow {...entry} month={month} onChange={setStatus} />}
         header={
-          <SplitRow>
-            <HintText>Filled in from your last review</HintText>
-            <TextButton label="All used" onPress={markAllUsed} />
-          </SplitRow>
+          <>
+            <CatchUpNotice overdueCount={overdueMonths.length} />
+            <SplitRow>
+              <HintText>Filled in from your last review</HintText>
+              <TextButton label="All used" onPress={markAllUsed} />
+            </SplitRow>
+          </>
         }
       />
     </ScreenLayout>

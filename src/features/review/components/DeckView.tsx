@@ -4,6 +4,7 @@ import { AppButton } from '@/shared/components/controls/AppButton'
 import { TextButton } from '@/shared/components/controls/TextButton'
 import { StatusView } from '@/shared/components/feedback/StatusView'
 import { ScreenLayout } from '@/shared/components/layout/ScreenLayout'
+import { ScrollContent } from '@/shared/components/layout/ScrollContent'
 import { SplitRow } from '@/shared/components/layout/SplitRow'
 import { openNewItem } from '@/shared/navigation'
 import { useCanUndo } from '../hooks/useReviewActions'
@@ -11,6 +12,7 @@ import type { ReviewDeck } from '../hooks/useReviewDeck'
 import type { ReviewQueue } from '../hooks/useReviewQueue'
 import { AnswerButtons } from './AnswerButtons'
 import { CardDeck } from './CardDeck'
+import { CatchUpNotice } from './CatchUpNotice'
 import { MonthSummary } from './MonthSummary'
 
 interface DeckViewProps {
@@ -46,11 +48,16 @@ export function DeckView({ header, review, deck, backupReminder }: DeckViewProps
 
   return (
     <ScreenLayout isTab header={header} footer={footer}>
-      {hasCards && <CardDeck deck={deck} />}
-      {!hasCards && hasActiveItems && (
-        <MonthSummary review={review} backupReminder={backupReminder} />
-      )}
-      {!hasCards && !hasActiveItems && (
+      {hasCards || hasActiveItems ? (
+        <ScrollContent>
+          <CatchUpNotice overdueCount={review.overdueMonths.length} />
+          {hasCards ? (
+            <CardDeck deck={deck} />
+          ) : (
+            <MonthSummary review={review} backupReminder={backupReminder} />
+          )}
+        </ScrollContent>
+      ) : (
         <StatusView
           icon="cards-outline"
           title="Add items to start reviewing"

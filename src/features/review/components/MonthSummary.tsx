@@ -1,6 +1,5 @@
 import { type ReactNode, useEffect } from 'react'
 import { AccessibilityInfo, StyleSheet, View } from 'react-native'
-import { ScrollContent } from '@/shared/components/layout/ScrollContent'
 import { SummaryPanel } from '@/shared/components/layout/SummaryPanel'
 import { AppIcon } from '@/shared/components/text/AppIcon'
 import { AppText } from '@/shared/components/text/AppText'
@@ -27,7 +26,7 @@ export function MonthSummary({ review, backupReminder }: MonthSummaryProps): Rea
   }, [title])
 
   return (
-    <ScrollContent>
+    <>
       <View style={styles.top}>
         <SummaryPanel style={styles.panel}>
           <View style={styles.icon}>
@@ -47,7 +46,7 @@ export function MonthSummary({ review, backupReminder }: MonthSummaryProps): Rea
       </View>
       <CostChangeSection review={review} />
       <NewBadgeSection month={review.month} />
-    </ScrollContent>
+    </>
   )
 }
 

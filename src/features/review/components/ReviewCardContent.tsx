@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react'
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { calculateCostPerUsedMonth } from '@/core/domain/item/item.cost'
 import type { ItemSummary } from '@/core/domain/item/item.summary'
 import type { Month } from '@/core/domain/month/month'
@@ -13,7 +13,7 @@ import { spacing } from '@/shared/theme/tokens'
 import { RecentMonths } from './RecentMonths'
 
 // In a shorter window, the figures need the avatar's space.
-const MIN_WINDOW_HEIGHT_FOR_AVATAR = 720
+const MIN_WINDOW_HEIGHT_FOR_AVATAR = 780
 
 interface ReviewCardContentProps {
   summary: ItemSummary
@@ -33,7 +33,7 @@ export const ReviewCardContent = memo(function ReviewCardContent({
     month === currentMonth ? 'this month' : `in ${formatRelativeMonth(month, currentMonth)}`
 
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+    <View style={styles.content}>
       <View style={styles.identity}>
         {height / fontScale >= MIN_WINDOW_HEIGHT_FOR_AVATAR && (
           <CategoryAvatar category={category} size={56} />
@@ -50,13 +50,13 @@ export const ReviewCardContent = memo(function ReviewCardContent({
         </AppText>
       </View>
       <RecentMonths timeline={summary.timeline} month={month} />
-    </ScrollView>
+    </View>
   )
 })
 
 const styles = StyleSheet.create({
   content: {
-    flexGrow: 1,
+    flex: 1,
     justifyContent: 'center',
     gap: spacing.lg,
     paddingHorizontal: spacing.lg,

@@ -1,13 +1,10 @@
 import { useIsFocused } from 'expo-router'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { TextButton } from '@/shared/components/controls/TextButton'
-import { NoticeCard } from '@/shared/components/feedback/NoticeCard'
 import { ProgressTrack } from '@/shared/components/feedback/ProgressTrack'
 import { ScreenHeader } from '@/shared/components/layout/ScreenHeader'
 import { SplitRow } from '@/shared/components/layout/SplitRow'
 import { AppText } from '@/shared/components/text/AppText'
-import { formatCount } from '@/shared/format/phrases'
 import { useBackButton } from '@/shared/hooks/useBackButton'
 import { useFormatter } from '@/shared/providers/FormatterProvider'
 import { useReviewSessionStore } from '@/shared/store/stores'
@@ -21,13 +18,11 @@ interface ReviewHeaderProps {
 }
 
 export function ReviewHeader({ review, children }: ReviewHeaderProps): ReactNode {
-  const { month, isCurrentMonth, progress, overdueMonths } = review
+  const { month, isCurrentMonth, progress } = review
   const { formatMonth, formatMonthName } = useFormatter()
-  const scope = useReviewSessionStore((state) => state.scope)
   const setScope = useReviewSessionStore((state) => state.setScope)
   const showCurrentMonth = (): void => setScope({ kind: 'current' })
   const reviewedCount = progress.totalCount - progress.remainingCount
-  const overdueText = formatCount(overdueMonths.length, 'month')
 
   useBackButton(useIsFocused() && !isCurrentMonth, showCurrentMonth)
 
@@ -40,36 +35,21 @@ export function ReviewHeader({ review, children }: ReviewHeaderProps): ReactNode
       >
         {children}
       </ScreenHeader>
-      <View style={styles.status}>
-        {progress.totalCount > 0 && (
-          <SplitRow>
-            <View style={styles.track}>
-              <ProgressTrack
-                label="Review progress"
-                progress={reviewedCount / progress.totalCount}
-              />
-            </View>
-            <AppText variant="label" color="secondaryText">
-              {reviewedCount} of {progress.totalCount} reviewed
-            </AppText>
-          </SplitRow>
-        )}
-        {overdueMonths.length > 0 && scope.kind === 'current' && (
-          <NoticeCard
-            icon="calendar-clock-outline"
-            text={`You missed ${overdueText}. Catch up to restore your streaks.`}
-            action={<TextButton label="Catch up" onPress={() => setScope({ kind: 'overdue' })} />}
-          />
-        )}
-        {overdueMonths.length > 0 && scope.kind === 'overdue' && (
-          <NoticeCard icon="calendar-clock-outline" text={`Catching up: ${overdueText} to go`} />
-        )}
-      </View>
+      {progress.totalCount > 0 && (
+        <SplitRow style={styles.progress}>
+          <View style={styles.track}>
+            <ProgressTrack label="Review progress" progress={reviewedCount / progress.totalCount} />
+          </View>
+          <AppText variant="label" color="secondaryText">
+            {reviewedCount} of {progress.totalCount} reviewed
+          </AppText>
+        </SplitRow>
+      )}
     </>
   )
 }
 
 const styles = StyleSheet.create({
-  status: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  progress: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   track: { flex: 1 },
 })

@@ -39,7 +39,7 @@ export function AppButton({
       style={[styles.button, { backgroundColor: colors[background] }]}
     >
       {icon && <AppIcon name={icon} color={content} size={22} />}
-      <AppText variant="bodyBold" color={content} align="center">
+      <AppText variant="bodyBold" color={content} align="center" maxFontSizeMultiplier={1.5}>
         {label}
       </AppText>
     </TouchTarget>
@@ -48,6 +48,7 @@ export function AppButton({
 
 const styles = StyleSheet.create({
   button: {
+    width: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

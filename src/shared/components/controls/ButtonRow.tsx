@@ -18,5 +18,5 @@ export function ButtonRow({ children }: PropsWithChildren): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  cell: { flexGrow: 1, flexBasis: '40%' },
+  cell: { flexDirection: 'row', flexGrow: 1, flexBasis: '40%' },
 })

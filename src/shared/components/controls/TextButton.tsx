@@ -24,7 +24,7 @@ export function TextButton({
   return (
     <TouchTarget label={label} onPress={() => onPress()} disabled={disabled} style={styles.button}>
       {icon && <AppIcon name={icon} color={color} size={18} />}
-      <AppText variant="smallBold" color={color} align="center">
+      <AppText variant="smallBold" color={color} align="center" maxFontSizeMultiplier={1.5}>
         {label}
       </AppText>
     </TouchTarget>

@@ -15,7 +15,8 @@ export function MessageBar(): ReactNode {
       key={message.id}
       visible
       action={message.action && { ...message.action, contentStyle: styles.action }}
-      duration={message.action ? Snackbar.DURATION_LONG : Snackbar.DURATION_SHORT}
+      // The store times the message, because the bar remounts on each screen.
+      duration={Infinity}
       onDismiss={hideMessage}
       // showMessage announces the text on both platforms; a live region would repeat it on Android.
       accessibilityLiveRegion="none"

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
+import { KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useOverlayStore } from '@/shared/store/stores'
 import { createThemedStyles } from '@/shared/theme/createThemedStyles'
@@ -31,40 +31,39 @@ export function ScreenLayout({
   const insets = useSafeAreaInsets()
   const isFocused = useIsFocused()
   const hasOpenSheet = useOverlayStore((state) => state.openSheetCount > 0)
-  const bottomInset = isTab ? 0 : insets.bottom
+  const insetStyle = { paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom }
+  const stickyProps = { enabled: !isTab, offset: { opened: insets.bottom } }
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottomInset}
-      style={styles.screen}
-    >
-      <View
-        style={[
-          styles.column,
-          !isFullWidth && styles.readableWidth,
-          { paddingTop: insets.top, paddingBottom: bottomInset },
-        ]}
-      >
+    <View style={styles.screen}>
+      <View style={[styles.column, !isFullWidth && styles.readableWidth, insetStyle]}>
         {header}
         <View style={styles.content}>
           {children}
-          <View style={styles.overlay}>
+          <KeyboardStickyView {...stickyProps} style={styles.overlay}>
             {floatingAction}
             {isFocused && !hasOpenSheet && <MessageBar />}
-          </View>
+          </KeyboardStickyView>
         </View>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <KeyboardStickyView {...stickyProps} style={styles.footer}>
+            {footer}
+          </KeyboardStickyView>
+        )}
       </View>
-    </KeyboardAvoidingView>
+    </View>
   )
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  screen: { flex: 1, backgroundColor: colors.background, overflow: 'hidden' },
+  screen: { flex: 1, backgroundColor: colors.background },
   column: { flex: 1, alignSelf: 'center', width: '100%' },
   readableWidth: { maxWidth: sizes.maxContentWidth },
   content: { flex: 1 },
   overlay: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
-  footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  footer: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.background,
+  },
 }))

@@ -3,9 +3,13 @@ import { ScrollView, StyleSheet } from 'react-native'
 import { spacing } from '@/shared/theme/tokens'
 
 export function ScrollContent({ children }: PropsWithChildren): ReactNode {
-  return <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+  return (
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      {children}
+    </ScrollView>
+  )
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
 })

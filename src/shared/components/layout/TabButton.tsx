@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { Platform, View } from 'react-native'
 import { Badge } from 'react-native-paper'
 import { countReviewProgress } from '@/core/domain/review/review.queue'
 import { useAppStore } from '@/shared/store/stores'
@@ -33,7 +33,8 @@ export function TabButton({
 
   return (
     <TouchTarget
-      role="tab"
+      // iOS has no accessibility trait for `tab`.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
       label={remainingCount > 0 ? `${label}, ${remainingCount} left` : label}
       aria-selected={isSelected}
       onPress={onPress}
@@ -42,7 +43,7 @@ export function TabButton({
       <View collapsable={false} style={[styles.indicator, isSelected && styles.selectedIndicator]}>
         <AppIcon name={icon} size={24} color={color} />
         {remainingCount > 0 && (
-          <Badge size={18} style={styles.badge}>
+          <Badge size={18} allowFontScaling={false} style={styles.badge}>
             {remainingCount}
           </Badge>
         )}

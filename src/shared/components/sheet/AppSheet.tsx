@@ -1,6 +1,6 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet'
+import BottomSheet from '@gorhom/bottom-sheet'
 import { type ReactNode, useEffect, useState } from 'react'
-import { Keyboard, StyleSheet, View } from 'react-native'
+import { Keyboard, StyleSheet } from 'react-native'
 import { Portal } from 'react-native-paper'
 import Animated, { FadeOut } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -8,14 +8,11 @@ import { useBackButton } from '@/shared/hooks/useBackButton'
 import { useConfirmDiscard } from '@/shared/hooks/useConfirm'
 import { useLayoutWidth } from '@/shared/hooks/useLayoutWidth'
 import { useOverlayStore } from '@/shared/store/stores'
-import { createThemedStyles } from '@/shared/theme/createThemedStyles'
 import { durations, sizes, spacing } from '@/shared/theme/tokens'
-import { IconAction } from '../controls/IconAction'
-import { SplitRow } from '../layout/SplitRow'
-import { AppText } from '../text/AppText'
 import { SheetContext } from './sheet.context'
 import { SheetBackdrop } from './SheetBackdrop'
 import { SheetBackground, SheetHandle } from './SheetChrome'
+import { SheetContent } from './SheetContent'
 import { SheetFooter } from './SheetFooter'
 
 const ANIMATION_CONFIG = { duration: durations.sheet }
@@ -42,7 +39,6 @@ export function AppSheet({
   children,
   onClose,
 }: AppSheetProps): ReactNode {
-  const styles = useStyles()
   const insets = useSafeAreaInsets()
   const { width, onLayout } = useLayoutWidth()
   const registerSheet = useOverlayStore((state) => state.registerSheet)
@@ -90,36 +86,17 @@ export function AppSheet({
             style={{ marginHorizontal }}
             onClose={onClose}
           >
-            <BottomSheetScrollView stickyHeaderIndices={[0]} keyboardShouldPersistTaps="handled">
-              <View style={styles.header}>
-                <SplitRow style={styles.heading}>
-                  <AppText variant="section" role="heading">
-                    {title}
-                  </AppText>
-                  {action}
-                </SplitRow>
-                <IconAction icon="close" label="Close" onPress={requestClose} />
-              </View>
-              <View style={[styles.content, { paddingBottom: footerHeight + spacing.sm }]}>
-                {children}
-              </View>
-            </BottomSheetScrollView>
+            <SheetContent
+              title={title}
+              action={action}
+              footerHeight={footerHeight}
+              onClose={requestClose}
+            >
+              {children}
+            </SheetContent>
           </BottomSheet>
         </Animated.View>
       </SheetContext>
     </Portal>
   )
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: spacing.sm,
-    paddingLeft: spacing.xl,
-    paddingRight: spacing.md,
-    backgroundColor: colors.surface,
-  },
-  heading: { flex: 1, minHeight: sizes.touchTarget },
-  content: { gap: spacing.xs, paddingHorizontal: spacing.xl },
-}))

@@ -1,16 +1,24 @@
-import DateTimePicker from '@react-native-community/datetimepicker'
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { render } from '@testing-library/react-native'
 import { Platform } from 'react-native'
 import { NativeDatePicker } from '@/infrastructure/device/NativeDatePicker'
 
-jest.mock('@react-native-community/datetimepicker', () => jest.fn(() => null))
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.fn(() => null),
+  DateTimePickerAndroid: { open: jest.fn() },
+}))
 
 const CHANGE_EVENT = { nativeEvent: { timestamp: 0, utcOffset: 0 } }
 
 function renderPicker() {
   const handlers = { onChange: jest.fn(), onClose: jest.fn() }
   render(<NativeDatePicker value="2026-03-01" locale="en-US" accentColor="#000000" {...handlers} />)
-  return { ...handlers, nativeProps: jest.mocked(DateTimePicker).mock.lastCall![0] }
+  const { mock } =
+    Platform.OS === 'android'
+      ? jest.mocked(DateTimePickerAndroid.open)
+      : jest.mocked(DateTimePicker)
+  return { ...handlers, nativeProps: mock.lastCall![0] }
 }
 
 it('opens at local noon of its value', () => {

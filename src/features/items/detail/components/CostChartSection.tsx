@@ -16,6 +16,11 @@ export function CostChartSection({ summary, forecast }: ForecastProps): ReactNod
   const currentPoint = history.at(-1)
   if (!firstPoint || !currentPoint) return null
 
+  const forecastPoints = forecast.kind === 'reachable' ? forecast.points : []
+  const laterPoints = forecastPoints.filter(
+    ({ monthIndex }) => monthIndex > currentPoint.monthIndex,
+  )
+
   return (
     <ContentSection title="Cost over time">
       {history.length === 1 ? (
@@ -24,7 +29,7 @@ export function CostChartSection({ summary, forecast }: ForecastProps): ReactNod
         <>
           <HintText>{describeTrend(firstPoint, currentPoint, formatter)}</HintText>
           <CostChart
-            points={forecast.kind === 'reachable' ? [...history, ...forecast.points] : history}
+            points={[...history, ...laterPoints]}
             currentPoint={currentPoint}
             targetMinor={summary.item.targetMonthlyMinor}
           />
