@@ -87,6 +87,7 @@ module.exports = defineConfig([
           pathGroupsExcludedImportTypes: [],
         },
       ],
+      curly: ['error', 'multi-line'],
       'no-nested-ternary': 'error',
     },
   },

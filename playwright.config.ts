@@ -9,8 +9,9 @@ function findChromium(): string {
     .split(path.delimiter)
     .map((directory) => path.join(directory, 'chromium'))
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync)
-  if (executablePath === undefined)
+  if (executablePath === undefined) {
     throw new Error('chromium is not on PATH, and CHROMIUM_PATH is not set')
+  }
   return executablePath
 }
 

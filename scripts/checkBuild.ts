@@ -23,8 +23,9 @@ function checkPlatform(platform: keyof typeof MAX_MEGABYTES): void {
   const { bundle, assets } = metadataSchema.parse(readJson('metadata.json')).fileMetadata[platform]
 
   const { sources } = sourceMapSchema.parse(readJson(`${bundle}.map`))
-  if (!sources.includes('/index.tsx'))
+  if (!sources.includes('/index.tsx')) {
     throw new Error(`The ${platform} source map does not list /index.tsx`)
+  }
   const devSource = sources.find((source) => DEV_SOURCE_PATTERN.test(source))
   if (devSource) throw new Error(`The ${platform} bundle contains ${devSource}`)
 

@@ -11,8 +11,9 @@ export function createMemoryFileSystem(): FileSystem {
     },
     readCacheFile(directory, name) {
       const text = directories[directory].get(name)
-      if (text === undefined)
+      if (text === undefined) {
         return Promise.reject(new Error(`File ${directory}/${name} does not exist`))
+      }
       return Promise.resolve(text)
     },
     listCacheFiles: (directory) => [...directories[directory].keys()],

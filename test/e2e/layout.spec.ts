@@ -26,8 +26,9 @@ function listBrokenAmounts(): string[] {
       range.setStart(walker.currentNode, match.index)
       range.setEnd(walker.currentNode, match.index + match[0].length)
       const { left, right } = range.getBoundingClientRect()
-      if (range.getClientRects().length > 1 || left < 0 || right > window.innerWidth)
+      if (range.getClientRects().length > 1 || left < 0 || right > window.innerWidth) {
         brokenAmounts.push(match[0])
+      }
     }
   }
   return brokenAmounts

@@ -7,8 +7,9 @@ export const test = baseTest.extend({
     page.on('pageerror', (error) => problems.push(error.message))
     page.on('request', (request) => {
       const isOwnFile = request.url().startsWith(baseURL!) && request.method() === 'GET'
-      if (!isOwnFile || ['fetch', 'xhr'].includes(request.resourceType()))
+      if (!isOwnFile || ['fetch', 'xhr'].includes(request.resourceType())) {
         problems.push(request.url())
+      }
     })
     await runTest(page)
     expect(problems).toEqual([])

@@ -172,10 +172,10 @@ it('11. restores equal data by export, erase and import', async () => {
     },
     '/settings',
   )
-  const dataBefore = app.repository.exportAll()
   await press(/^Export backup/)
   await press('Share')
   await press('Yes, it is saved')
+  const dataBefore = app.repository.exportAll()
   await press('Erase all data')
   await press('Erase')
   expect(app.repository.listItems()).toEqual([])

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import {
   buildItem,
+  buildPause,
   buildPriceChange,
   buildReviews,
   buildSubscription,
@@ -56,6 +57,15 @@ it('confirms the new total before a type change', async () => {
   expect(screen.getByText('Total paid will be $12,000.00.')).toBeOnTheScreen()
 })
 
+it('confirms the new total before a cleared end date bills the months since', async () => {
+  await renderApp({ items: [buildSubscription({ endDate: '2026-03-31' })] }, '/items/gym/edit')
+  await press('Clear End date (optional)')
+
+  await press('Save')
+
+  expect(screen.getByText(/^Total paid will be \$300.00\. /)).toBeOnTheScreen()
+})
+
 it('deletes the item after a confirmation and returns to Items', async () => {
   await renderApp(reviewedBike, '/items/road-bike')
   await press('Edit')
@@ -106,6 +116,16 @@ describe('editing the fee of a subscription', () => {
     const { repository } = await saveNewFee(buildSubscription({ startDate: '2026-10-01' }))
 
     expect(repository.listItems()).toMatchObject([{ priceMinor: 35_00 }])
+  })
+
+  it('says that a price change ends a pause', async () => {
+    await saveNewFee(buildSubscription({ billingChanges: [buildPause('2026-04')] }))
+
+    await selectOption('The price changed')
+
+    expect(
+      screen.getByText(/which ends its pause\. Total paid to date will be \$125.00/),
+    ).toBeOnTheScreen()
   })
 
   it('rejects a second change in one month', async () => {

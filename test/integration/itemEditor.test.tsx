@@ -152,6 +152,16 @@ describe('"Used so far"', () => {
     expect(getItemCard('Road bike')).toHaveAccessibleName(/\$12.50 per used month.*streak 96/)
   })
 
+  it('rejects "Some months" without a month', async () => {
+    await openFilledEditor()
+    await selectDate('Purchase date', '2023-01-01')
+    await selectOption('Some months')
+
+    await press('Save')
+
+    expect(screen.getByText('Choose at least one month')).toBeOnTheScreen()
+  })
+
   it('previews the cost of seasonal use', async () => {
     await openFilledEditor()
     await selectDate('Purchase date', '2023-01-01')

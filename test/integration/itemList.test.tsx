@@ -123,6 +123,7 @@ it('says so when every item is archived', async () => {
 
 it.each([
   ['Paused', buildSubscription({ billingChanges: [buildPause('2026-09')] })],
+  ['Ending', buildSubscription({ endDate: '2026-10-31' })],
   ['Ended', buildSubscription({ endDate: '2026-09-30' })],
   ['Sold', buildItem({ disposal: { kind: 'sold', month: '2026-09', proceedsMinor: 1_00 } })],
   ['Gone', buildItem({ disposal: { kind: 'retired', month: '2026-09', proceedsMinor: 0 } })],

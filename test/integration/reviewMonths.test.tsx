@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 import { buildItem, buildItems, buildReviews } from '@test/support/builders'
 import { setAppState } from '@test/support/operatingSystem'
 import { getItemCard } from '@test/support/queries'
@@ -106,6 +106,17 @@ describe('"Review as a list"', () => {
     expect(screen.getByText('1 of 2 reviewed')).toBeOnTheScreen()
   })
 
+  it('keeps unsaved answers across a switch to the cards', async () => {
+    await renderApp({ items: buildItems(1) }, '/review')
+    await press('Review as a list')
+    await press('Item 1: Used', 'checkbox')
+
+    await press('Review as cards')
+    await press('Review as a list')
+
+    expect(screen.getByRole('checkbox', { name: 'Item 1: Used' })).toBeChecked()
+  })
+
   it('stores nothing and keeps the answers when the write fails', async () => {
     const { repository } = await renderApp(buildUsedItems(2, '2026-09'), '/review')
     await press('Review as a list')
@@ -140,6 +151,18 @@ describe('catching up', () => {
 
     await openTab('Items')
     expect(getItemCard('Item 1')).toHaveAccessibleName(/streak 10$/)
+  })
+
+  it('saves one month after a double tap', async () => {
+    await renderApp(buildUsedItems(1, '2026-06'), '/review')
+    await press('Catch up')
+    await press('Review as a list')
+
+    fireEvent.press(screen.getByRole('button', { name: 'Save 1 answer' }))
+    await flushAsyncWork(150)
+    await press('Save 1 answer')
+
+    expect(screen.getByRole('heading', { name: 'August 2026' })).toBeOnTheScreen()
   })
 
   it('returns to the previous month on "Undo last"', async () => {

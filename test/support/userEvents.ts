@@ -6,8 +6,8 @@ import { durations } from '@/shared/theme/tokens'
 
 type Name = string | RegExp
 
-/** Lets pending writes and a card's exit finish. */
-export async function flushAsyncWork(milliseconds: number = durations.cardExit) {
+/** Lets pending writes and the timers that follow a tap finish. */
+export async function flushAsyncWork(milliseconds: number = durations.doubleTap) {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds))
 }
 
@@ -18,8 +18,9 @@ export async function press(name: Name, role = 'button') {
 
 /** Presses again before the work of the previous press has finished. */
 export async function pressRapidly(name: Name, pressCount: number) {
-  for (let index = 0; index < pressCount; index += 1)
+  for (let index = 0; index < pressCount; index += 1) {
     fireEvent.press(screen.getByRole('button', { name }))
+  }
   await flushAsyncWork()
 }
 
@@ -32,8 +33,9 @@ export function openTab(name: 'Items' | 'Review' | 'Statistics') {
 }
 
 export async function fillFields(textsByLabel: Record<string, string>) {
-  for (const [label, text] of Object.entries(textsByLabel))
+  for (const [label, text] of Object.entries(textsByLabel)) {
     fireEvent.changeText(screen.getByLabelText(label), text)
+  }
   await flushAsyncWork()
 }
 

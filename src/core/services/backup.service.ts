@@ -10,10 +10,14 @@ import { writeInitialData } from './startup.service'
 const JSON_MIME_TYPE = 'application/json'
 
 export function buildBackupFile(context: ServiceContext): ExportFile {
+  const data = context.repository.exportAll()
+  const exportedAt = getTimestamp(context)
+  // For whoever imports this file, it is the last export.
+  const settings = { ...data.settings, lastExportedAt: exportedAt }
   return {
     name: buildExportName(context, 'backup', 'json'),
     mimeType: JSON_MIME_TYPE,
-    text: serializeBackup(context.repository.exportAll(), getTimestamp(context)),
+    text: serializeBackup({ ...data, settings }, exportedAt),
   }
 }
 

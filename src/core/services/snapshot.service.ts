@@ -68,6 +68,7 @@ function deleteSnapshots(
   { fileSystem }: ServiceContext,
   snapshots: readonly BackupSnapshot[],
 ): void {
-  for (const snapshot of snapshots)
+  for (const snapshot of snapshots) {
     fileSystem.deleteCacheFile('snapshots', getSnapshotFileName(snapshot))
+  }
 }

@@ -21,13 +21,14 @@ export function CsvImportScreen(): ReactNode {
   const [{ file }] = useState(useStores().csvImport.getState())
   const table = useMemo(() => file && parseCsvTable(file.text), [file])
 
-  if (!file || !table)
+  if (!file || !table) {
     return (
       <NotFoundScreen
         title="No spreadsheet chosen"
         message="Choose one in Settings, under Spreadsheet (CSV)."
       />
     )
+  }
   if (table.success) return <CsvImportPreview fileName={file.name} table={table.data} />
 
   return (

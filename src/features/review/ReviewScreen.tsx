@@ -4,6 +4,7 @@ import { BadgeCelebration } from './components/BadgeCelebration'
 import { ChecklistView } from './components/ChecklistView'
 import { DeckView } from './components/DeckView'
 import { ReviewHeader } from './components/ReviewHeader'
+import { useReviewChecklist } from './hooks/useReviewChecklist'
 import { useReviewDeck } from './hooks/useReviewDeck'
 import { useReviewQueue } from './hooks/useReviewQueue'
 
@@ -16,6 +17,7 @@ export function ReviewScreen({ backupReminder }: ReviewScreenProps): ReactNode {
   const review = useReviewQueue()
   const { queue, month } = review
   const deck = useReviewDeck(queue, month)
+  const checklist = useReviewChecklist(month)
   const [prefersChecklist, setPrefersChecklist] = useState(false)
 
   const header = (
@@ -33,7 +35,12 @@ export function ReviewScreen({ backupReminder }: ReviewScreenProps): ReactNode {
   return (
     <>
       {prefersChecklist && queue.length > 0 ? (
-        <ChecklistView key={month} header={header} review={review} onUndo={deck.undoLastAnswer} />
+        <ChecklistView
+          header={header}
+          review={review}
+          checklist={checklist}
+          onUndo={deck.undoLastAnswer}
+        />
       ) : (
         <DeckView header={header} review={review} deck={deck} backupReminder={backupReminder} />
       )}

@@ -37,8 +37,9 @@ export function useFileExport(): (request: ExportRequest) => Promise<ExportOutco
     try {
       const outcome = await exportFile(dependencies, await buildFile(dependencies), destination)
       if (outcome === 'saved') showMessage('File saved')
-      if (outcome === 'unavailable')
+      if (outcome === 'unavailable') {
         showMessage('Sharing is not available. Choose “Save to a folder” instead.')
+      }
       return outcome
     } catch {
       showMessage('Could not export, try again')

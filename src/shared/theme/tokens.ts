@@ -17,6 +17,7 @@ export const durations = {
   sheet: 250,
   cardExit: 250,
   progress: 400,
+  doubleTap: 400,
   message: 4_000,
   messageWithAction: 10_000,
 } as const

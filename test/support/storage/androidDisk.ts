@@ -10,8 +10,9 @@ export function createAndroidDisk(databaseMegabytes = 64): SimulatedDisk {
 
   function readRow(key: string): [string, string | null] {
     const value = rows.get(key) ?? null
-    if (Buffer.byteLength(value ?? '') > MAX_READABLE_ROW_BYTES)
+    if (Buffer.byteLength(value ?? '') > MAX_READABLE_ROW_BYTES) {
       throw new Error('Row too big to fit into CursorWindow')
+    }
     return [key, value]
   }
 

@@ -52,8 +52,9 @@ export function createIosDisk(): SimulatedDisk {
       }
 
       function writeManifest(): void {
-        if (!attemptOperation(() => (persistedManifest = new Map(manifest))))
+        if (!attemptOperation(() => (persistedManifest = new Map(manifest)))) {
           throw new Error('Failed to write the manifest')
+        }
       }
 
       return {

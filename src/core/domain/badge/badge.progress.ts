@@ -12,8 +12,9 @@ export function countMonthsToBadge(
   summary: ItemSummary,
   forecast: GoalForecast,
 ): number | null {
-  if (kind === 'goal_reached')
+  if (kind === 'goal_reached') {
     return forecast.kind === 'reachable' ? forecast.remainingUsedMonthCount : null
+  }
 
   const monthCount = Math.max(1, STREAK_BADGE_LENGTHS[kind] - summary.metrics.currentStreak)
   return monthCount <= countRemainingMonths(summary) ? monthCount : null

@@ -41,8 +41,9 @@ export function listDueBadgesAfterChanges(
 
 /** The first timeline offset at which the badge's condition held, or -1 if it is not earned. */
 function findEarnedOffset({ item, timeline, metrics }: ItemSummary, kind: BadgeKind): number {
-  if (kind !== 'goal_reached')
+  if (kind !== 'goal_reached') {
     return listStreakLengths(timeline).indexOf(STREAK_BADGE_LENGTHS[kind])
+  }
   if (!metrics.goalReached) return -1
   return listCostsPerUsedMonth(item, timeline).findIndex((costMinor) =>
     isGoalReached(costMinor, item.targetMonthlyMinor),

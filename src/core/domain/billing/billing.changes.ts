@@ -1,6 +1,7 @@
 import {
   type BillingChange,
   findBillingChangeError,
+  getStartMonth,
   type ItemFields,
   type ItemPatch,
 } from '../item/item.schema'
@@ -12,54 +13,77 @@ import {
   listBillingHistory,
 } from './billing.periods'
 
-export function addBillingChanges(item: ItemFields, changes: readonly BillingChange[]): ItemPatch {
-  const billingChanges = [...item.billingChanges, ...changes].sort(
-    (first, second) => toMonthIndex(first.month) - toMonthIndex(second.month),
-  )
-  return { billingChanges }
-}
-
-/** Returns the field error for a new billing change in `month`. */
-export function findNewChangeError(item: ItemFields, month: Month): string | null {
-  const previousChange = item.billingChanges.findLast((change) => change.month <= month)
-  return findBillingChangeError(item, month, previousChange?.month)
-}
-
 /**
- * Removes the history entry of `month`. Returns `null` for the initial price unless a price change
- * follows it directly, which then applies from the start.
+ * An entry of the price history as the user edits it. Storage records the end of a pause as a
+ * price; here it has no plan of its own, so it follows the price and the pause before it.
  */
-export function removeHistoryEntry(item: ItemFields, month: Month): ItemPatch | null {
-  return toBillingPatch(listBillingHistory(item).filter((entry) => entry.month !== month))
-}
+export type BillingEvent = BillingChange | { kind: 'resume'; month: Month }
 
-/** Replaces the plan in force in `month`, also where it only continues before or after a pause. */
-export function correctPlan(item: ItemFields, month: Month, plan: BillingPlan): ItemPatch {
-  const history = listBillingHistory(item)
-  const wrongPlan = getBillingPlan(item, month)
-  const otherPrices = history.filter(
-    (entry) => entry.kind === 'price' && !arePlansEqual(entry, wrongPlan),
-  )
-  const earlierPrice = otherPrices.findLast((entry) => entry.month < month)
-  const laterPrice = otherPrices.find((entry) => entry.month > month)
-
-  const correctedHistory = history.map((entry) => {
-    const isInRange =
-      (!earlierPrice || entry.month > earlierPrice.month) &&
-      (!laterPrice || entry.month < laterPrice.month)
-    return entry.kind === 'price' && isInRange ? { ...entry, ...plan } : entry
+export function listBillingEvents(item: ItemFields): BillingEvent[] {
+  return listBillingHistory(item).map((entry, index, history) => {
+    const previous = history[index - 1]
+    const isResumption =
+      previous?.kind === 'pause' &&
+      entry.kind === 'price' &&
+      arePlansEqual(entry, getBillingPlan(item, previous.month))
+    return isResumption ? { kind: 'resume', month: entry.month } : entry
   })
-  return { ...toBillingPatch(correctedHistory) }
 }
 
-function toBillingPatch([
-  firstEntry,
-  ...billingChanges
-]: readonly BillingChange[]): ItemPatch | null {
-  if (firstEntry?.kind !== 'price') return null
+/** Removes the events of `removedMonths` and adds `newEvents`, each replacing its month's event. */
+export function editBillingEvents(
+  item: ItemFields,
+  newEvents: readonly BillingEvent[],
+  removedMonths: readonly Month[] = [],
+): ItemPatch {
+  const replacedMonths = [...removedMonths, ...newEvents.map(({ month }) => month)]
+  const events = listBillingEvents(item)
+    .filter(({ month }) => !replacedMonths.includes(month))
+    .concat(newEvents)
+    .sort((first, second) => toMonthIndex(first.month) - toMonthIndex(second.month))
+
+  const [firstPrice, ...billingChanges] = toBillingHistory(events)
+  if (firstPrice?.kind !== 'price') throw new Error('The billing events must start with a price')
   return {
-    priceMinor: firstEntry.priceMinor,
-    billingIntervalMonths: firstEntry.intervalMonths,
+    priceMinor: firstPrice.priceMinor,
+    billingIntervalMonths: firstPrice.intervalMonths,
     billingChanges,
   }
+}
+
+/** The first price can be removed only if another follows it, which then applies from the start. */
+export function canRemovePrice(item: ItemFields, month: Month): boolean {
+  return listBillingEvents(item).find((event) => event.month !== month)?.kind === 'price'
+}
+
+/** Replaces the plan that is in force in `month`, for all of its charges. */
+export function correctPlan(item: ItemFields, month: Month, plan: BillingPlan): ItemPatch {
+  const price = listBillingEvents(item).findLast(
+    (event) => event.kind === 'price' && event.month <= month,
+  )
+  return editBillingEvents(item, [
+    { kind: 'price', month: price?.month ?? getStartMonth(item), ...plan },
+  ])
+}
+
+/** Returns the field error for a new event in `month`. It may replace the end of a pause. */
+export function findNewChangeError(item: ItemFields, month: Month): string | null {
+  const previous = listBillingEvents(item).findLast(
+    (event) => event.kind !== 'resume' && event.month <= month,
+  )
+  return findBillingChangeError(item, month, previous?.month)
+}
+
+function toBillingHistory(events: readonly BillingEvent[]): BillingChange[] {
+  const history: BillingChange[] = []
+  for (const event of events) {
+    const lastPrice = history.findLast(({ kind }) => kind === 'price')
+    const isPaused = history.at(-1)?.kind === 'pause'
+    if (event.kind === 'price') history.push(event)
+    if (event.kind === 'pause' && !isPaused) history.push(event)
+    if (event.kind === 'resume' && isPaused && lastPrice) {
+      history.push({ ...lastPrice, month: event.month })
+    }
+  }
+  return history
 }

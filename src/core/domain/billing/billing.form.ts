@@ -5,7 +5,7 @@ import { createAmountTextSchema } from '../money/money.schema'
 import type { Month } from '../month/month'
 import { monthSchema } from '../month/month.schema'
 import { findNewChangeError } from './billing.changes'
-import { findResumeError } from './billing.lifecycle'
+import { findResumeError, type Pause } from './billing.pause'
 import type { BillingPlan } from './billing.periods'
 
 export const intervalTextSchema = z
@@ -29,19 +29,14 @@ export function createPriceFormSchema(
   })
 }
 
-export interface PauseValues {
-  month: Month
-  resumeMonth: Month | null
-}
-
-export function createPauseFormSchema(item: ItemFields): z.ZodType<PauseValues, PauseValues> {
+export function createPauseFormSchema(item: ItemFields): z.ZodType<Pause, Pause> {
   return z
     .object({
       month: addRule(monthSchema, (month) => findNewChangeError(item, month)),
       resumeMonth: monthSchema.nullable(),
     })
-    .superRefine(({ month, resumeMonth }, context) => {
-      const message = resumeMonth === null ? null : findResumeError(item, month, resumeMonth)
+    .superRefine((pause, context) => {
+      const message = findResumeError(item, pause)
       if (message !== null) context.addIssue({ code: 'custom', path: ['resumeMonth'], message })
     })
 }

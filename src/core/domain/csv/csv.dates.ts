@@ -109,7 +109,8 @@ function buildDate(
 ): Result<CsvDate> {
   const month = buildMonth(year, monthNumber)
   const date = `${month}-${(dayText ?? '1').padStart(2, '0')}`
-  if (!localDateSchema.safeParse(date).success)
+  if (!localDateSchema.safeParse(date).success) {
     return { success: false, error: 'There is no such date' }
+  }
   return { success: true, data: { month, date: dayText === undefined ? null : date } }
 }

@@ -49,8 +49,9 @@ export function buildCsvItem(
   const categoryName = NO_CATEGORY_PATTERN.test(source.categoryName) ? null : source.categoryName
   const categoryIssue =
     categoryName && categoryFieldsSchema.shape.name.safeParse(categoryName).error?.issues[0]
-  if (categoryIssue)
+  if (categoryIssue) {
     return { success: false, error: `${CSV_FIELD_LABELS.category}: ${categoryIssue.message}` }
+  }
 
   const cycle = resolveCycle(source, options.defaultCycle)
   const { data: fields, error } = newItemSchema.safeParse(
@@ -63,8 +64,9 @@ export function buildCsvItem(
       error: [ITEM_FIELD_LABELS[issue?.path[0] ?? ''], issue?.message].filter(Boolean).join(': '),
     }
   }
-  if (fields.startDate > currentDate)
+  if (fields.startDate > currentDate) {
     return { success: false, error: 'Its start date is in the future' }
+  }
 
   const convertedCycle = cycle && isConvertedToMonthly(cycle) ? cycle : null
   return { success: true, data: { fields, categoryName, source, convertedCycle } }

@@ -59,12 +59,13 @@ export function planCsvImport(
     const { rowNumber, cells } = row
     const result = planRow(row)
     if (result.success) plan.items.push({ rowNumber, ...result.data })
-    else
+    else {
       plan.skippedRows.push({
         rowNumber,
         name: getCell(cells, options.columns.name),
         reason: result.error,
       })
+    }
   }
   return plan
 }

@@ -50,8 +50,9 @@ export function parseCsvTable(fileText: string): Result<CsvTable> {
     .map((cells, index) => ({ rowNumber: index + 1, cells }))
     .slice(header.rowIndex + 1)
     .filter(({ cells }) => cells.some(Boolean))
-  if (filledRows.length === 0)
+  if (filledRows.length === 0) {
     return { success: false, error: 'The file has no rows below its header' }
+  }
 
   // Some apps end every row except the header with a delimiter.
   const headerLength = header.headers.length

@@ -1,6 +1,7 @@
 import { getBillingPlan } from '../billing/billing.periods'
+import { addMonths, type Month } from '../month/month'
 import type { MonthReview } from '../review/review.schema'
-import { isMonthOwned } from './item.ownership'
+import { getLatestMonth, isMonthOwned } from './item.ownership'
 import { findMonthRangeError, getStartMonth, type Item, type ItemPatch } from './item.schema'
 
 /** The item that an edit produces, and the records that no longer fit it. */
@@ -26,6 +27,14 @@ export function planItemEdit(
     droppedBillingChangeCount: patchedItem.billingChanges.length - item.billingChanges.length,
     droppedExtraCostCount: patchedItem.extraCosts.length - item.extraCosts.length,
   }
+}
+
+/** Whether new dates move a billing cycle against its changes, or bill past months after the end. */
+export function shiftsCharges(storedItem: Item, item: Item, currentMonth: Month): boolean {
+  const movesCycle =
+    item.billingChanges.length > 0 && getStartMonth(item) !== getStartMonth(storedItem)
+  const gapMonth = addMonths(getLatestMonth(storedItem, currentMonth), 1)
+  return movesCycle || (gapMonth < currentMonth && isMonthOwned(item, gapMonth))
 }
 
 function clearOtherTypeFields(item: Item): Item {

@@ -52,12 +52,18 @@ export function createItemFormSchema(
         .trim()
         .transform((text) => text || null)
         .pipe(itemFieldsSchema.shape.note),
-      usagePattern: usagePatternSchema,
+      usagePattern: usagePatternSchema.refine(
+        ({ mode, monthNumbers }) => mode !== 'someMonths' || monthNumbers.length > 0,
+        'Choose at least one month',
+      ),
     })
     // `when` runs the rule although other fields are invalid, so Save shows every error at once.
     .refine(hasValidEndDate, { path: ['endDate'], error: END_DATE_MESSAGE, when: () => true })
 
-  return z.custom<ItemFormValues>().transform(clearHiddenFields).pipe(fieldsSchema)
+  return z
+    .custom<ItemFormValues>()
+    .transform((values) => clearHiddenFields(values, currentDate))
+    .pipe(fieldsSchema)
 }
 
 export function createEmptyFormValues(currentDate: LocalDate): ItemFormValues {
@@ -99,11 +105,16 @@ export function toNewItemFields(fields: EditorFields): ItemFields {
   return { ...fields, archived: false, billingChanges: [], extraCosts: [], disposal: null }
 }
 
-// The form keeps a subscription's fields while Purchase is selected, in case the user returns.
-function clearHiddenFields(values: ItemFormValues): ItemFormValues {
-  return values.type === 'purchase'
-    ? { ...values, endDate: null, billingIntervalMonths: '1' }
-    : values
+// The form keeps the values of hidden fields, in case the user makes them visible again.
+function clearHiddenFields(values: ItemFormValues, currentDate: LocalDate): ItemFormValues {
+  const isSubscription = values.type === 'subscription'
+  const hasPastMonths = getMonthOfDate(values.startDate) < getMonthOfDate(currentDate)
+  return {
+    ...values,
+    endDate: isSubscription ? values.endDate : null,
+    billingIntervalMonths: isSubscription ? values.billingIntervalMonths : '1',
+    usagePattern: hasPastMonths ? values.usagePattern : NO_USAGE_PATTERN,
+  }
 }
 
 function findStartDateError(

@@ -15,6 +15,7 @@ export const ITEM_TYPE_OPTIONS = [
 export const OWNERSHIP_STATUS_LABELS: Record<OwnershipStatus, string | null> = {
   current: null,
   paused: 'Paused',
+  ending: 'Ending',
   ended: 'Ended',
   sold: 'Sold',
   retired: 'Gone',

@@ -1,7 +1,8 @@
+import { findNextChargeMonth } from '../billing/billing.periods'
 import { type Month, type MonthIndex, toMonthIndex } from '../month/month'
 import { findMonthRangeError, getEndMonth, type ItemFields } from './item.schema'
 
-export type OwnershipStatus = 'current' | 'paused' | 'ended' | 'sold' | 'retired'
+export type OwnershipStatus = 'current' | 'paused' | 'ending' | 'ended' | 'sold' | 'retired'
 
 /** An item owns the months from its start to its end, except the paused ones. */
 export function isMonthOwned(item: ItemFields, month: Month): boolean {
@@ -19,11 +20,14 @@ export function getCostIndex(item: ItemFields, currentMonth: Month): MonthIndex 
   return Math.max(toMonthIndex(currentMonth), toMonthIndex(item.startDate))
 }
 
-/** A subscription is `current` through its end month, in which it is still billed and reviewed. */
+/** An `ending` subscription has had its last charge, but is reviewed through its end month. */
 export function getOwnershipStatus(item: ItemFields, currentMonth: Month): OwnershipStatus {
   if (item.disposal) return item.disposal.kind
   if (getLatestMonth(item, currentMonth) < currentMonth) return 'ended'
-  return isMonthPaused(item, currentMonth) ? 'paused' : 'current'
+  if (isMonthPaused(item, currentMonth)) return 'paused'
+
+  const isEnding = item.endDate !== null && findNextChargeMonth(item, currentMonth) === null
+  return isEnding ? 'ending' : 'current'
 }
 
 function isMonthPaused(item: ItemFields, month: Month): boolean {

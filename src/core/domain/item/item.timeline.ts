@@ -59,6 +59,21 @@ export function countMonthStates(states: readonly MonthState[]): Record<MonthSta
   return counts
 }
 
+/** Lists the unreviewed months of an inclusive range. */
+export function listUnreviewedIndexes(
+  { startIndex, states }: Timeline,
+  firstIndex: MonthIndex,
+  lastIndex: MonthIndex,
+): MonthIndex[] {
+  const monthIndexes: MonthIndex[] = []
+  let offset = states.indexOf('unreviewed', Math.max(0, firstIndex - startIndex))
+  while (offset !== -1 && startIndex + offset <= lastIndex) {
+    monthIndexes.push(startIndex + offset)
+    offset = states.indexOf('unreviewed', offset + 1)
+  }
+  return monthIndexes
+}
+
 export function findLastUsedIndex(timeline: Timeline): MonthIndex | null {
   const offset = timeline.states.lastIndexOf('used')
   return offset === -1 ? null : timeline.startIndex + offset

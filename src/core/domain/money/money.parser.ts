@@ -35,8 +35,9 @@ export function parseAmount(text: string, decimalSeparator: string): Result<numb
   if (fractionText.length > 2) return TOO_MANY_DECIMALS
 
   const amountMinor = Number(integerText.replace(/\D/g, '') + fractionText.padEnd(2, '0'))
-  if (!Number.isSafeInteger(amountMinor))
+  if (!Number.isSafeInteger(amountMinor)) {
     return { success: false, error: 'The amount is too large' }
+  }
   return { success: true, data: amountMinor }
 }
 

@@ -1,4 +1,5 @@
 import type { ItemSummary } from '../item/item.summary'
+import { listUnreviewedIndexes } from '../item/item.timeline'
 import {
   fromMonthIndex,
   getMonthIndexOfTime,
@@ -34,8 +35,8 @@ export function listUnreviewedMonths(
 }
 
 /**
- * The months whose review was missed, oldest first: each item's unreviewed months since its last
- * review, within the past year. Months before the item was added are blank history, not missed.
+ * The months of the past year in which an item's review was missed, oldest first. Months before
+ * the item was added are blank history, not missed.
  */
 export function listOverdueMonths(summaries: readonly ItemSummary[], currentMonth: Month): Month[] {
   const currentIndex = toMonthIndex(currentMonth)
@@ -45,15 +46,17 @@ export function listOverdueMonths(summaries: readonly ItemSummary[], currentMont
   return [...overdueIndexes].map(fromMonthIndex).sort()
 }
 
-function listOverdueIndexes(summary: ItemSummary, currentIndex: MonthIndex): MonthIndex[] {
-  const monthIndexes: MonthIndex[] = []
-  for (let age = 1; age <= MAX_OVERDUE_MONTH_COUNT; age += 1) {
-    const state = getReviewState(summary, currentIndex - age)
-    if (state === 'used' || state === 'unused') break
-    if (state === 'unreviewed') monthIndexes.push(currentIndex - age)
-  }
-  if (monthIndexes.length === 0) return monthIndexes
+function listOverdueIndexes(
+  { item, timeline }: ItemSummary,
+  currentIndex: MonthIndex,
+): MonthIndex[] {
+  const monthIndexes = listUnreviewedIndexes(
+    timeline,
+    currentIndex - MAX_OVERDUE_MONTH_COUNT,
+    currentIndex - 1,
+  )
+  if (item.archived || monthIndexes.length === 0) return []
 
-  const createdIndex = getMonthIndexOfTime(new Date(summary.item.createdAt))
+  const createdIndex = getMonthIndexOfTime(new Date(item.createdAt))
   return monthIndexes.filter((monthIndex) => monthIndex >= createdIndex)
 }

@@ -21,8 +21,9 @@ export function listCostChanges(summaries: readonly ItemSummary[], month: Month)
     if (state !== 'used' && state !== 'unused') continue
     const previousCostMinor = calculateCostAt(summary, monthIndex - 1)
     const costMinor = calculateCostAt(summary, monthIndex)
-    if (previousCostMinor === null || costMinor === null || costMinor === previousCostMinor)
+    if (previousCostMinor === null || costMinor === null || costMinor === previousCostMinor) {
       continue
+    }
     changes.push({ summary, costMinor, differenceMinor: costMinor - previousCostMinor })
   }
   return changes.sort(

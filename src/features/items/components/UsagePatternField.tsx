@@ -27,6 +27,7 @@ export function UsagePatternField({
   isOptional,
   value: pattern,
   onChange,
+  error,
 }: UsagePatternFieldProps): ReactNode {
   const { formatMonthName } = useFormatter()
   const currentMonth = useAppStore((state) => state.currentMonth)
@@ -36,6 +37,7 @@ export function UsagePatternField({
     <>
       <ChoiceField
         label={label}
+        error={error}
         options={MODE_OPTIONS.filter(({ value }) => isOptional || value !== 'none')}
         value={pattern.mode}
         onChange={(mode) => onChange({ ...pattern, mode })}

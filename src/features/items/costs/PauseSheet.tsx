@@ -1,11 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import type { ReactNode } from 'react'
 import { Controller, useForm } from 'react-hook-form'
-import { removeHistoryEntry } from '@/core/domain/billing/billing.changes'
 import { createPauseFormSchema } from '@/core/domain/billing/billing.form'
-import { isChargeMonth, pauseSubscription } from '@/core/domain/billing/billing.lifecycle'
+import { isChargeMonth } from '@/core/domain/billing/billing.lifecycle'
+import { addPause, type Pause, removePause } from '@/core/domain/billing/billing.pause'
 import { findNextChargeMonth } from '@/core/domain/billing/billing.periods'
-import type { Month } from '@/core/domain/month/month'
 import { toFieldProps } from '@/shared/components/form/field.props'
 import { MonthField } from '@/shared/components/form/MonthField'
 import { FormSheet } from '@/shared/components/sheet/FormSheet'
@@ -14,19 +13,18 @@ import type { ItemSheetProps } from '../components/itemSheet.props'
 import { useSaveItemEdit } from '../hooks/useSaveItemEdit'
 
 interface PauseSheetProps extends ItemSheetProps {
-  /** The month of the pause to edit. Without it, the sheet adds a pause. */
-  pauseMonth?: Month
+  /** The pause to edit. Without it, the sheet adds a pause. */
+  pause?: Pause
 }
 
-export function PauseSheet({ summary, pauseMonth, onClose }: PauseSheetProps): ReactNode {
+export function PauseSheet({ summary, pause, onClose }: PauseSheetProps): ReactNode {
   const { currentMonth } = summary
   const savePatch = useSaveItemEdit(summary, onClose)
-  const removalPatch =
-    pauseMonth === undefined ? null : removeHistoryEntry(summary.item, pauseMonth)
+  const removalPatch = pause && removePause(summary.item, pause)
   const item = { ...summary.item, ...removalPatch }
   const { control, handleSubmit, formState } = useForm({
-    defaultValues: {
-      month: pauseMonth ?? findNextChargeMonth(item, currentMonth) ?? currentMonth,
+    defaultValues: pause ?? {
+      month: findNextChargeMonth(item, currentMonth) ?? currentMonth,
       resumeMonth: null,
     },
     resolver: zodResolver(createPauseFormSchema(item)),
@@ -34,15 +32,16 @@ export function PauseSheet({ summary, pauseMonth, onClose }: PauseSheetProps): R
 
   return (
     <FormSheet
-      title={removalPatch ? 'Edit pause' : 'Pause'}
+      title={pause ? 'Edit pause' : 'Pause'}
       isDirty={formState.isDirty}
-      onSubmit={handleSubmit(({ month, resumeMonth }) =>
-        savePatch(pauseSubscription(item, month, resumeMonth)),
-      )}
+      onSubmit={handleSubmit((values) => savePatch(addPause(item, values)))}
       onDelete={removalPatch ? () => savePatch(removalPatch) : undefined}
       onClose={onClose}
     >
-      <HintText>Paused months cost nothing, need no review and keep your streak.</HintText>
+      <HintText>
+        Paused months cost nothing, need no review and keep your streak. A price change also ends a
+        pause.
+      </HintText>
       <Controller
         control={control}
         name="month"
@@ -54,20 +53,19 @@ export function PauseSheet({ summary, pauseMonth, onClose }: PauseSheetProps): R
           />
         )}
       />
-      {!removalPatch && (
-        <Controller
-          control={control}
-          name="resumeMonth"
-          render={(field) => (
-            <MonthField
-              label="Resumes in (optional)"
-              placeholder="Not decided"
-              onClear={() => field.field.onChange(null)}
-              {...toFieldProps(field)}
-            />
-          )}
-        />
-      )}
+
+      <Controller
+        control={control}
+        name="resumeMonth"
+        render={(field) => (
+          <MonthField
+            label="Resumes in (optional)"
+            placeholder="Not decided"
+            onClear={() => field.field.onChange(null)}
+            {...toFieldProps(field)}
+          />
+        )}
+      />
     </FormSheet>
   )
 }

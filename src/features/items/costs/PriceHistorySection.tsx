@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react'
-import { listBillingHistory } from '@/core/domain/billing/billing.periods'
-import type { BillingChange } from '@/core/domain/item/item.schema'
+import { type BillingEvent, listBillingEvents } from '@/core/domain/billing/billing.changes'
+import { findPause } from '@/core/domain/billing/billing.pause'
 import type { ItemSummary } from '@/core/domain/item/item.summary'
 import { ContentSection } from '@/shared/components/layout/ContentSection'
 import { DividedRows } from '@/shared/components/layout/DividedRows'
@@ -10,15 +10,17 @@ import { useFormatter } from '@/shared/providers/FormatterProvider'
 import { PauseSheet } from './PauseSheet'
 import { PriceSheet } from './PriceSheet'
 
+const PAUSE_LABELS = { pause: 'Paused', resume: 'Resumed' }
+
 export function PriceHistorySection({ summary }: { summary: ItemSummary }): ReactNode {
   const { formatPlan, formatShortMonth } = useFormatter()
-  const [editedEntry, setEditedEntry] = useState<BillingChange | null>(null)
+  const [editedEntry, setEditedEntry] = useState<BillingEvent | null>(null)
   const sheetProps = { summary, onClose: () => setEditedEntry(null) }
 
   return (
     <ContentSection title="Price history">
       <PagedList
-        entries={listBillingHistory(summary.item).reverse()}
+        entries={listBillingEvents(summary.item).reverse()}
         initialCount={5}
         renderEntries={(entries) => (
           <DividedRows>
@@ -26,7 +28,7 @@ export function PriceHistorySection({ summary }: { summary: ItemSummary }): Reac
               <ValueRow
                 key={entry.month}
                 label={`From ${formatShortMonth(entry.month)}`}
-                value={entry.kind === 'pause' ? 'Paused' : formatPlan(entry)}
+                value={entry.kind === 'price' ? formatPlan(entry) : PAUSE_LABELS[entry.kind]}
                 onPress={() => setEditedEntry(entry)}
               />
             ))}
@@ -34,8 +36,8 @@ export function PriceHistorySection({ summary }: { summary: ItemSummary }): Reac
         )}
       />
       {editedEntry?.kind === 'price' && <PriceSheet {...sheetProps} entry={editedEntry} />}
-      {editedEntry?.kind === 'pause' && (
-        <PauseSheet {...sheetProps} pauseMonth={editedEntry.month} />
+      {editedEntry && editedEntry.kind !== 'price' && (
+        <PauseSheet {...sheetProps} pause={findPause(summary.item, editedEntry.month)} />
       )}
     </ContentSection>
   )

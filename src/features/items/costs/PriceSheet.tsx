@@ -2,9 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod'
 import type { ReactNode } from 'react'
 import { Controller, useForm } from 'react-hook-form'
 import {
-  addBillingChanges,
+  canRemovePrice,
+  editBillingEvents,
   findNewChangeError,
-  removeHistoryEntry,
 } from '@/core/domain/billing/billing.changes'
 import { createPriceFormSchema, type PriceValues } from '@/core/domain/billing/billing.form'
 import { getStartMonth, type PriceChange } from '@/core/domain/item/item.schema'
@@ -26,10 +26,10 @@ export function PriceSheet({ summary, entry, onClose }: PriceSheetProps): ReactN
   const { decimalSeparator, formatAmountInput } = useFormatter()
   const savePatch = useSaveItemEdit(summary, onClose)
   const isFirstPrice = entry.month === getStartMonth(summary.item)
-  const removalPatch = removeHistoryEntry(summary.item, entry.month)
-  const itemWithoutEntry = { ...summary.item, ...removalPatch }
+  const removePrice = (): Promise<void> =>
+    savePatch(editBillingEvents(summary.item, [], [entry.month]))
   const schema = createPriceFormSchema(decimalSeparator, (month) =>
-    isFirstPrice ? null : findNewChangeError(itemWithoutEntry, month),
+    month === entry.month ? null : findNewChangeError(summary.item, month),
   )
   const { control, handleSubmit, formState } = useForm({
     defaultValues: {
@@ -41,12 +41,7 @@ export function PriceSheet({ summary, entry, onClose }: PriceSheetProps): ReactN
   })
 
   function savePrice(price: PriceValues): Promise<void> {
-    if (isFirstPrice)
-      return savePatch({
-        priceMinor: price.priceMinor,
-        billingIntervalMonths: price.intervalMonths,
-      })
-    return savePatch(addBillingChanges(itemWithoutEntry, [{ kind: 'price', ...price }]))
+    return savePatch(editBillingEvents(summary.item, [{ kind: 'price', ...price }], [entry.month]))
   }
 
   return (
@@ -54,7 +49,7 @@ export function PriceSheet({ summary, entry, onClose }: PriceSheetProps): ReactN
       title={isFirstPrice ? 'Edit first price' : 'Edit price change'}
       isDirty={formState.isDirty}
       onSubmit={handleSubmit(savePrice)}
-      onDelete={removalPatch ? () => savePatch(removalPatch) : undefined}
+      onDelete={canRemovePrice(summary.item, entry.month) ? removePrice : undefined}
       onClose={onClose}
     >
       <Controller

@@ -1,15 +1,22 @@
 import type { ReactNode } from 'react'
-import { findResumeError, resumeSubscription } from '@/core/domain/billing/billing.lifecycle'
-import { addMonths, type Month } from '@/core/domain/month/month'
+import {
+  addPause,
+  findResumeError,
+  type Pause,
+  removePause,
+} from '@/core/domain/billing/billing.pause'
+import { addMonths } from '@/core/domain/month/month'
 import type { ItemSheetProps } from '../components/itemSheet.props'
 import { MonthSheet } from './MonthSheet'
 
 interface ResumeSheetProps extends ItemSheetProps {
-  pauseMonth: Month
+  pause: Pause
 }
 
-export function ResumeSheet({ pauseMonth, ...sheetProps }: ResumeSheetProps): ReactNode {
+export function ResumeSheet({ pause, ...sheetProps }: ResumeSheetProps): ReactNode {
   const { item, currentMonth } = sheetProps.summary
+  const unpausedItem = { ...item, ...removePause(item, pause) }
+
   return (
     <MonthSheet
       {...sheetProps}
@@ -17,9 +24,9 @@ export function ResumeSheet({ pauseMonth, ...sheetProps }: ResumeSheetProps): Re
       explanation="Billing starts again at the last price, and your streak carries on."
       label="First month"
       submitLabel="Resume"
-      defaultMonth={pauseMonth < currentMonth ? currentMonth : addMonths(pauseMonth, 1)}
-      findError={(month) => findResumeError(item, pauseMonth, month)}
-      buildPatch={(month) => resumeSubscription(item, month)}
+      defaultMonth={pause.month < currentMonth ? currentMonth : addMonths(pause.month, 1)}
+      findError={(resumeMonth) => findResumeError(unpausedItem, { ...pause, resumeMonth })}
+      buildPatch={(resumeMonth) => addPause(unpausedItem, { ...pause, resumeMonth })}
     />
   )
 }

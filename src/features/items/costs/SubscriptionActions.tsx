@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react'
-import { findResumablePause } from '@/core/domain/billing/billing.lifecycle'
+import { findResumablePause } from '@/core/domain/billing/billing.pause'
 import { findNextChargeMonth } from '@/core/domain/billing/billing.periods'
 import { getOwnershipStatus } from '@/core/domain/item/item.ownership'
 import { getEndMonth } from '@/core/domain/item/item.schema'
@@ -38,7 +38,7 @@ export function SubscriptionActions({ summary }: { summary: ItemSummary }): Reac
       </ButtonRow>
       {openSheet === 'extraCost' && <ExtraCostSheet {...sheetProps} />}
       {openSheet === 'pause' && <PauseSheet {...sheetProps} />}
-      {openSheet === 'resume' && pause && <ResumeSheet {...sheetProps} pauseMonth={pause.month} />}
+      {openSheet === 'resume' && pause && <ResumeSheet {...sheetProps} pause={pause} />}
       {openSheet === 'cancel' && <CancelSheet {...sheetProps} />}
       {openSheet === 'restart' && endMonth !== null && (
         <RestartSheet {...sheetProps} endMonth={endMonth} />

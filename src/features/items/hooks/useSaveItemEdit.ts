@@ -1,4 +1,4 @@
-import { type ItemEditPlan, planItemEdit } from '@/core/domain/item/item.edit'
+import { type ItemEditPlan, planItemEdit, shiftsCharges } from '@/core/domain/item/item.edit'
 import { calculateItemMetrics } from '@/core/domain/item/item.metrics'
 import type { ItemPatch } from '@/core/domain/item/item.schema'
 import type { ItemSummary } from '@/core/domain/item/item.summary'
@@ -8,41 +8,58 @@ import { useConfirm } from '@/shared/hooks/useConfirm'
 import { useRunAction } from '@/shared/hooks/useRunAction'
 import { useFormatter } from '@/shared/providers/FormatterProvider'
 
-/** Every edit of a stored item is saved here, so none drops records or changes type unasked. */
+/** Every edit of a stored item is saved here, so none drops records or adds charges unasked. */
 export function useSaveItemEdit(
   summary: ItemSummary,
   onSaved?: () => void,
 ): (patch: ItemPatch) => Promise<void> {
-  const { item, reviews, currentMonth } = summary
+  const { item, reviews, metrics, currentMonth } = summary
   const { formatAmount } = useFormatter()
   const confirm = useConfirm()
   const runAction = useRunAction()
 
   async function confirmPlan(plan: ItemEditPlan): Promise<boolean> {
     const droppedText = describeDroppedRecords(plan)
+    const { totalPaidMinor } = calculateItemMetrics(plan.item, reviews, currentMonth)
+    const totalText = `Total paid will be ${formatAmount(totalPaidMinor)}.`
 
     if (plan.item.type !== item.type) {
-      const { totalPaidMinor } = calculateItemMetrics(plan.item, reviews, currentMonth)
-      const sentences = [
-        `Total paid will be ${formatAmount(totalPaidMinor)}.`,
-        item.disposal && 'It will no longer count as sold or gone.',
+      const disposalText = item.disposal && 'It will no longer count as sold or gone.'
+      const message = joinSentences(
+        totalText,
+        disposalText,
         droppedText && `This removes ${droppedText}.`,
-      ]
-      const message = sentences.filter(Boolean).join(' ')
+      )
       return confirm({
         title: `Change to a ${plan.item.type}?`,
         message,
         confirmLabel: 'Change type',
       })
     }
-
-    if (droppedText === '') return true
-    return confirm({
-      title: `Remove ${droppedText}?`,
-      message: 'With this change, those months no longer count for this item.',
-      confirmLabel: 'Remove and save',
-      isDestructive: true,
-    })
+    if (droppedText !== '') {
+      const message = joinSentences(
+        'Anything recorded for a month that no longer counts is removed.',
+        totalText,
+      )
+      return confirm({
+        title: `Remove ${droppedText}?`,
+        message,
+        confirmLabel: 'Remove and save',
+        isDestructive: true,
+      })
+    }
+    if (shiftsCharges(item, plan.item, currentMonth) && totalPaidMinor > metrics.totalPaidMinor) {
+      const message = joinSentences(
+        totalText,
+        item.endDate && 'To leave a gap unbilled, use Restart with a later month.',
+      )
+      return confirm({
+        title: 'Add charges for the new dates?',
+        message,
+        confirmLabel: 'Change dates',
+      })
+    }
+    return true
   }
 
   return async (patch) => {
@@ -50,6 +67,10 @@ export function useSaveItemEdit(
     const result = await runAction((context) => updateItem(context, item.id, patch))
     if (result.success) onSaved?.()
   }
+}
+
+function joinSentences(...sentences: (string | null)[]): string {
+  return sentences.filter(Boolean).join(' ')
 }
 
 function describeDroppedRecords(plan: ItemEditPlan): string {

@@ -5,7 +5,6 @@ import { listStreakLengths } from '@/core/domain/item/item.streak'
 import type { ItemSummary } from '@/core/domain/item/item.summary'
 import { findLastUsedIndex, truncateTimeline } from '@/core/domain/item/item.timeline'
 import { fromMonthIndex, type Month, toMonthIndex } from '@/core/domain/month/month'
-import type { ReviewStatus } from '@/core/domain/review/review.schema'
 import { TouchTarget } from '@/shared/components/controls/TouchTarget'
 import { ItemRow } from '@/shared/components/item/ItemRow'
 import { AppIcon } from '@/shared/components/text/AppIcon'
@@ -13,7 +12,7 @@ import type { Formatter } from '@/shared/format/formatter'
 import { useFormatter } from '@/shared/providers/FormatterProvider'
 import { createThemedStyles } from '@/shared/theme/createThemedStyles'
 import { radii, sizes, spacing } from '@/shared/theme/tokens'
-import type { ChecklistEntry } from '../hooks/useReviewChecklist'
+import type { ChecklistEntry, ReviewChecklist } from '../hooks/useReviewChecklist'
 
 const ANSWERS = [
   { answer: 'unused', icon: 'close' },
@@ -22,7 +21,7 @@ const ANSWERS = [
 
 interface ChecklistRowProps extends ChecklistEntry {
   month: Month
-  onChange: (itemId: string, status: ReviewStatus | null) => void
+  onChange: ReviewChecklist['setStatus']
 }
 
 export const ChecklistRow = memo(function ChecklistRow({
@@ -50,7 +49,7 @@ export const ChecklistRow = memo(function ChecklistRow({
               role="checkbox"
               label={`${name}: ${MONTH_STATE_LABELS[answer]}`}
               aria-checked={isSelected}
-              onPress={() => onChange(id, isSelected ? null : answer)}
+              onPress={() => onChange([id], isSelected ? null : answer)}
               style={[styles.answer, isSelected && styles[answer]]}
             >
               <AppIcon name={icon} size={22} color={isSelected ? 'onAccent' : 'secondaryText'} />

@@ -11,25 +11,34 @@ import { useExclusiveCallback } from '@/shared/hooks/useExclusiveCallback'
 import { useHaptics } from '@/shared/hooks/useHaptics'
 import { useFormatter } from '@/shared/providers/FormatterProvider'
 import { useOverlayStore } from '@/shared/store/stores'
-import { useReviewActions } from '../hooks/useReviewActions'
-import { useReviewChecklist } from '../hooks/useReviewChecklist'
+import { durations } from '@/shared/theme/tokens'
+import { useCanUndo, useReviewActions } from '../hooks/useReviewActions'
+import type { ReviewChecklist } from '../hooks/useReviewChecklist'
 import type { ReviewQueue } from '../hooks/useReviewQueue'
+import { waitMilliseconds } from '../waitMilliseconds'
 import { CatchUpNotice } from './CatchUpNotice'
 import { ChecklistRow } from './ChecklistRow'
 
 interface ChecklistViewProps {
   header: ReactNode
   review: ReviewQueue
+  checklist: ReviewChecklist
   onUndo: () => void
 }
 
-export function ChecklistView({ header, review, onUndo }: ChecklistViewProps): ReactNode {
+export function ChecklistView({
+  header,
+  review,
+  checklist,
+  onUndo,
+}: ChecklistViewProps): ReactNode {
   const { queue, month, overdueMonths } = review
   const { formatMonthName } = useFormatter()
   const { saveUndoably } = useReviewActions()
-  const { entries, setStatus, markAllUsed } = useReviewChecklist(queue, month)
+  const canUndo = useCanUndo()
   const showMessage = useOverlayStore((state) => state.showMessage)
   const playHaptics = useHaptics()
+  const entries = queue.map(checklist.toEntry)
   const inputs = entries
     .filter(({ status }) => status !== null)
     .map(({ summary, status }) => ({ itemId: summary.item.id, month, status }))
@@ -42,6 +51,8 @@ export function ChecklistView({ header, review, onUndo }: ChecklistViewProps): R
       label: 'Undo',
       onPress: onUndo,
     })
+    // While catching up, the same button now saves the next month, which the user has not seen.
+    await waitMilliseconds(durations.doubleTap)
   })
 
   return (
@@ -49,23 +60,37 @@ export function ChecklistView({ header, review, onUndo }: ChecklistViewProps): R
       isTab
       header={header}
       footer={
-        <AppButton
-          label={`Save ${answerCountText}`}
-          disabled={inputs.length === 0}
-          onPress={saveAnswers}
-        />
+        <>
+          <AppButton
+            label={`Save ${answerCountText}`}
+            disabled={inputs.length === 0}
+            onPress={saveAnswers}
+          />
+          {canUndo && <TextButton icon="undo" label="Undo last" onPress={onUndo} />}
+        </>
       }
     >
       <RowList
+        key={month}
         rows={entries}
         getKey={({ summary }) => summary.item.id}
-        renderRow={(entry) => <ChecklistRow {...entry} month={month} onChange={setStatus} />}
+        renderRow={(entry) => (
+          <ChecklistRow {...entry} month={month} onChange={checklist.setStatus} />
+        )}
         header={
           <>
             <CatchUpNotice overdueCount={overdueMonths.length} />
             <SplitRow>
               <HintText>Filled in from your last review</HintText>
-              <TextButton label="All used" onPress={markAllUsed} />
+              <TextButton
+                label="All used"
+                onPress={() =>
+                  checklist.setStatus(
+                    queue.map(({ item }) => item.id),
+                    'used',
+                  )
+                }
+              />
             </SplitRow>
           </>
         }

@@ -17,8 +17,9 @@ export function CostChangeSection({ review }: { review: ReviewQueue }): ReactNod
 
   function describeChange({ summary, costMinor, differenceMinor }: CostChange): string {
     const unused = isCurrentMonth ? findUnusedSubscription(summary) : null
-    if (unused)
+    if (unused) {
       return `Not used for ${unused.unusedMonthCount} months, ${formatAmount(unused.paidMinor)} paid`
+    }
 
     const direction = differenceMinor < 0 ? 'Down' : 'Up'
     return `${direction} ${formatAmount(Math.abs(differenceMinor))} to ${formatAmount(costMinor)}`

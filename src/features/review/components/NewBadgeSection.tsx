@@ -5,14 +5,17 @@ import { ItemLinkRow } from '@/shared/components/item/ItemLinkRow'
 import { ContentSection } from '@/shared/components/layout/ContentSection'
 import { DividedRows } from '@/shared/components/layout/DividedRows'
 import { HintText } from '@/shared/components/text/HintText'
-import { useAppStore } from '@/shared/store/stores'
+import { useAppStore, useReviewSessionStore } from '@/shared/store/stores'
 
 const MAX_ROW_COUNT = 5
 
 export function NewBadgeSection({ month }: { month: Month }): ReactNode {
   const items = useAppStore((state) => state.data.items)
+  const undoStack = useReviewSessionStore((state) => state.undoStack)
+  // Includes the badges of the earlier months that this session caught up on.
+  const sessionBadges = new Set(undoStack.flatMap(({ change }) => change.awardedBadges))
   const badges = useAppStore((state) => state.data.badges).filter(
-    ({ earnedMonth }) => earnedMonth === month,
+    (badge) => badge.earnedMonth === month || sessionBadges.has(badge),
   )
   if (badges.length === 0) return null
 

@@ -10,33 +10,32 @@ export interface ChecklistEntry {
   status: ReviewStatus | null
 }
 
-interface ReviewChecklist {
-  entries: readonly ChecklistEntry[]
-  setStatus: (itemId: string, status: ReviewStatus | null) => void
-  markAllUsed: () => void
+export interface ReviewChecklist {
+  toEntry: (summary: ItemSummary) => ChecklistEntry
+  setStatus: (itemIds: readonly string[], status: ReviewStatus | null) => void
 }
 
-/** Unsaved answers for a month's queue, each prefilled from the item's previous review. */
-export function useReviewChecklist(queue: readonly ItemSummary[], month: Month): ReviewChecklist {
-  const [statusByItemId, setStatusByItemId] = useState<ReadonlyMap<string, ReviewStatus | null>>(
+/** Unsaved answers, each prefilled from the item's previous review. They outlive a view change. */
+export function useReviewChecklist(month: Month): ReviewChecklist {
+  const [statusByKey, setStatusByKey] = useState<ReadonlyMap<string, ReviewStatus | null>>(
     new Map(),
   )
 
-  const entries = queue.map((summary) => {
-    const chosenStatus = statusByItemId.get(summary.item.id)
+  function toEntry(summary: ItemSummary): ChecklistEntry {
+    const chosenStatus = statusByKey.get(`${month}/${summary.item.id}`)
     return {
       summary,
       status: chosenStatus === undefined ? findPreviousStatus(summary, month) : chosenStatus,
     }
-  })
-
-  const setStatus = useCallback((itemId: string, status: ReviewStatus | null) => {
-    setStatusByItemId((statuses) => new Map(statuses).set(itemId, status))
-  }, [])
-
-  function markAllUsed(): void {
-    setStatusByItemId(new Map(queue.map(({ item }) => [item.id, 'used'])))
   }
 
-  return { entries, setStatus, markAllUsed }
+  const setStatus = useCallback<ReviewChecklist['setStatus']>(
+    (itemIds, status) => {
+      const entries = itemIds.map((itemId) => [`${month}/${itemId}`, status] as const)
+      setStatusByKey((statuses) => new Map([...statuses, ...entries]))
+    },
+    [month],
+  )
+
+  return { toEntry, setStatus }
 }

@@ -10,6 +10,7 @@ import { saveReview } from '@/core/services/review.service'
 import { formatCount } from '@/shared/format/phrases'
 import { useHaptics } from '@/shared/hooks/useHaptics'
 import { durations } from '@/shared/theme/tokens'
+import { waitMilliseconds } from '../waitMilliseconds'
 import { useReviewActions } from './useReviewActions'
 
 export interface DeckCard {
@@ -33,10 +34,6 @@ export interface ReviewDeck {
 }
 
 const VISIBLE_CARD_COUNT = 2
-
-function waitForExitAnimation(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, durations.cardExit))
-}
 
 /**
  * An answered card leaves the deck before its write finishes, so the next card accepts input at
@@ -76,7 +73,7 @@ export function useReviewDeck(queue: readonly ItemSummary[], month: Month): Revi
 
     const [isSaved] = await Promise.all([
       saveUndoably((context) => saveReview(context, { itemId, month: card.month, status })),
-      waitForExitAnimation(),
+      waitMilliseconds(durations.cardExit),
     ])
     setExitingCards((cards) => cards.filter((other) => other !== exitingCard))
     if (isSaved) announceResult(`${name}: ${MONTH_STATE_LABELS[status]}`)

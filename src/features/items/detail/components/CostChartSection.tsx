@@ -9,6 +9,8 @@ import { useFormatter } from '@/shared/providers/FormatterProvider'
 import { CostChart } from './CostChart'
 import type { ForecastProps } from './forecast.props'
 
+const MIN_HORIZON_MONTH_COUNT = 36
+
 export function CostChartSection({ summary, forecast }: ForecastProps): ReactNode {
   const formatter = useFormatter()
   const history = useMemo(() => listCostHistory(summary), [summary])
@@ -16,9 +18,11 @@ export function CostChartSection({ summary, forecast }: ForecastProps): ReactNod
   const currentPoint = history.at(-1)
   if (!firstPoint || !currentPoint) return null
 
+  // A distant goal would otherwise compress the history into a vertical line.
+  const horizonIndex = currentPoint.monthIndex + Math.max(history.length, MIN_HORIZON_MONTH_COUNT)
   const forecastPoints = forecast.kind === 'reachable' ? forecast.points : []
   const laterPoints = forecastPoints.filter(
-    ({ monthIndex }) => monthIndex > currentPoint.monthIndex,
+    ({ monthIndex }) => monthIndex > currentPoint.monthIndex && monthIndex <= horizonIndex,
   )
 
   return (
@@ -45,8 +49,9 @@ function describeTrend(
   { formatAmount, formatMonth }: Formatter,
 ): string {
   const firstMonthText = formatMonth(fromMonthIndex(first.monthIndex))
-  if (first.costMinor === last.costMinor)
+  if (first.costMinor === last.costMinor) {
     return `${formatAmount(last.costMinor)}, the same as in ${firstMonthText}.`
+  }
 
   const direction = last.costMinor < first.costMinor ? 'Down' : 'Up'
   return `${direction} from ${formatAmount(first.costMinor)} in ${firstMonthText} to ${formatAmount(last.costMinor)}.`

@@ -1,11 +1,13 @@
 import { type ReactNode, useState } from 'react'
 import {
-  addBillingChanges,
   correctPlan,
+  editBillingEvents,
   findNewChangeError,
 } from '@/core/domain/billing/billing.changes'
 import { type BillingPlan, findNextChargeMonth } from '@/core/domain/billing/billing.periods'
-import { getLatestMonth } from '@/core/domain/item/item.ownership'
+import { planItemEdit } from '@/core/domain/item/item.edit'
+import { calculateItemMetrics } from '@/core/domain/item/item.metrics'
+import { getLatestMonth, isMonthOwned } from '@/core/domain/item/item.ownership'
 import type { ItemPatch } from '@/core/domain/item/item.schema'
 import { ChoiceChips } from '@/shared/components/controls/ChoiceChips'
 import { MonthField } from '@/shared/components/form/MonthField'
@@ -39,41 +41,53 @@ export function PlanEditSheet({
 }: PlanEditSheetProps): ReactNode {
   const { currentMonth } = summary
   const item = { ...summary.item, ...otherFields }
-  const planText = useFormatter().formatPlan(plan)
-  const [isCorrection, setIsCorrection] = useState(false)
-  const [month, setMonth] = useState(
-    findNextChargeMonth(item, currentMonth) ?? getLatestMonth(item, currentMonth),
-  )
-  const monthError = findNewChangeError(item, month)
+  const { formatAmount, formatPlan } = useFormatter()
+  const nextChargeMonth = findNextChargeMonth(item, currentMonth)
+  const [isCorrection, setIsCorrection] = useState(nextChargeMonth === null)
+  const [month, setMonth] = useState(nextChargeMonth ?? getLatestMonth(item, currentMonth))
+  const monthError = isCorrection ? null : findNewChangeError(item, month)
+
+  // The earlier of the two starts precedes both `month` and the stored billing changes.
+  const earlierItem = item.startDate < summary.item.startDate ? item : summary.item
+
+  function buildPatch(): ItemPatch {
+    const billingPatch = isCorrection
+      ? correctPlan(summary.item, currentMonth, plan)
+      : editBillingEvents(earlierItem, [{ kind: 'price', month, ...plan }])
+    return { ...otherFields, ...billingPatch }
+  }
+
+  function describeEffect(): string {
+    const { totalPaidMinor } = calculateItemMetrics(
+      planItemEdit(item, [], buildPatch()).item,
+      [],
+      currentMonth,
+    )
+    const totalText = `Total paid to date will be ${formatAmount(totalPaidMinor)}.`
+    if (isCorrection) {
+      return `Past charges at the old price will count as ${formatPlan(plan)}. ${totalText}`
+    }
+
+    const pauseText = isMonthOwned(item, month) ? '' : ', which ends its pause'
+    return `From then on it is billed at ${formatPlan(plan)}${pauseText}. ${totalText}`
+  }
 
   async function savePlan(): Promise<void> {
-    if (isCorrection)
-      return onSave({ ...otherFields, ...correctPlan(summary.item, currentMonth, plan) })
-    if (monthError === null)
-      await onSave({
-        ...otherFields,
-        ...addBillingChanges(item, [{ kind: 'price', month, ...plan }]),
-      })
+    if (monthError === null) await onSave(buildPatch())
   }
 
   return (
     <FormSheet title="Did the price change?" isDirty={false} onSubmit={savePlan} onClose={onClose}>
       <ChoiceChips options={REASON_OPTIONS} value={isCorrection} onChange={setIsCorrection} />
-      {isCorrection ? (
-        <HintText>Past charges at the old price will count as {planText}.</HintText>
-      ) : (
-        <>
-          <MonthField
-            label="New price from"
-            value={month}
-            onChange={setMonth}
-            error={monthError ?? undefined}
-          />
-          <HintText>
-            From then on it is billed at {planText}. Earlier charges stay as they were.
-          </HintText>
-        </>
+      {!isCorrection && (
+        <MonthField
+          label="New price from"
+          value={month}
+          onChange={setMonth}
+          error={monthError ?? undefined}
+        />
       )}
+      {monthError === null && <HintText>{describeEffect()}</HintText>}
     </FormSheet>
   )
 }

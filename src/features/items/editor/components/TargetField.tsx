@@ -36,8 +36,9 @@ interface TargetHintProps {
 
 function TargetHint({ type, plan, targetMinor }: TargetHintProps): ReactNode {
   if (!plan) return <HintText>What a month of use is worth to you</HintText>
-  if (targetMinor === null)
+  if (targetMinor === null) {
     return <HintText>Enter an amount, or choose how much you expect to use it</HintText>
+  }
 
   if (type === 'purchase') {
     const usedMonthCount = countUsedMonthsToTarget(plan.priceMinor, targetMinor)
@@ -47,7 +48,7 @@ function TargetHint({ type, plan, targetMinor }: TargetHintProps): ReactNode {
   return (
     <NoticeCard
       icon="alert-outline"
-      text="The monthly fee is above this target, so the goal can never be reached."
+      text="The monthly fee is above this target, so at this price the goal can never be reached."
     />
   )
 }

@@ -1,7 +1,8 @@
 import {
+  canRemovePrice,
   correctPlan,
+  editBillingEvents,
   findNewChangeError,
-  removeHistoryEntry,
 } from '@/core/domain/billing/billing.changes'
 import {
   buildPause,
@@ -44,21 +45,54 @@ describe('correctPlan', () => {
   })
 })
 
-describe('removeHistoryEntry', () => {
+describe('editBillingEvents', () => {
+  const pausedItem = buildSubscription({
+    billingChanges: [buildPause('2026-12'), buildPriceChange('2027-02', 30_00)],
+  })
+
   it('applies the second price from the start when the first is removed', () => {
     const item = buildSubscription({ billingChanges: [buildPriceChange('2026-04', 99_00, 12)] })
 
-    expect(removeHistoryEntry(item, '2026-01')).toEqual({
+    expect(editBillingEvents(item, [], ['2026-01'])).toEqual({
       priceMinor: 99_00,
       billingIntervalMonths: 12,
       billingChanges: [],
     })
   })
 
-  it('returns null for a first price that a pause follows', () => {
+  it('carries a new price across a later pause', () => {
     expect(
-      removeHistoryEntry(buildSubscription({ billingChanges: [buildPause('2026-04')] }), '2026-01'),
-    ).toBeNull()
+      editBillingEvents(pausedItem, [buildPriceChange('2026-11', 35_00)]).billingChanges,
+    ).toEqual([
+      buildPriceChange('2026-11', 35_00),
+      buildPause('2026-12'),
+      buildPriceChange('2027-02', 35_00),
+    ])
+  })
+
+  it('drops the planned end of a pause that a new price ends earlier', () => {
+    expect(
+      editBillingEvents(pausedItem, [buildPriceChange('2027-01', 35_00)]).billingChanges,
+    ).toEqual([buildPause('2026-12'), buildPriceChange('2027-01', 35_00)])
+  })
+
+  it('removes the end of a pause together with the pause', () => {
+    expect(editBillingEvents(pausedItem, [], ['2026-12']).billingChanges).toEqual([])
+  })
+
+  it('merges a new pause into the one that follows it', () => {
+    expect(editBillingEvents(pausedItem, [buildPause('2026-11')]).billingChanges).toEqual([
+      buildPause('2026-11'),
+      buildPriceChange('2027-02', 30_00),
+    ])
+  })
+})
+
+describe('canRemovePrice', () => {
+  it('returns false for a first price that a pause follows', () => {
+    expect(
+      canRemovePrice(buildSubscription({ billingChanges: [buildPause('2026-04')] }), '2026-01'),
+    ).toBe(false)
   })
 })
 

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check'
-import { addBillingChanges, findNewChangeError } from '@/core/domain/billing/billing.changes'
+import { editBillingEvents, findNewChangeError } from '@/core/domain/billing/billing.changes'
 import { sumBy } from '@/core/domain/common/collection'
 import { listCostLines } from '@/core/domain/item/item.breakdown'
 import { calculateItemCost } from '@/core/domain/item/item.cost'
@@ -123,7 +123,7 @@ describe('calculateItemCost', () => {
 
         const changedItem = {
           ...item,
-          ...addBillingChanges(item, [buildPriceChange(month, priceMinor)]),
+          ...editBillingEvents(item, [buildPriceChange(month, priceMinor)]),
         }
 
         expect(calculateItemCost(changedItem, previousIndex).chargesMinor).toBe(

@@ -31,14 +31,16 @@ describe('listOverdueMonths', () => {
   it('lists a missed month although the current month is reviewed', () => {
     expect(
       listOverdueMonths(
-        [buildSummary(item, ['used', '2026-08'], ['used', '2026-10'])],
+        [buildSummary(item, ['used', '2026-01', '2026-08'], ['used', '2026-10'])],
         CURRENT_MONTH,
       ),
     ).toEqual(['2026-09'])
   })
 
-  it('ignores a gap before the last review', () => {
-    expect(listOverdueMonths([buildSummary(item, ['used', '2026-09'])], CURRENT_MONTH)).toEqual([])
+  it('lists a missed month before a reviewed one', () => {
+    const summary = buildSummary(item, ['used', '2026-01', '2026-07'], ['used', '2026-09'])
+
+    expect(listOverdueMonths([summary], CURRENT_MONTH)).toEqual(['2026-08'])
   })
 
   it('ignores the blank history from before the item was created', () => {

@@ -62,6 +62,7 @@ describe('calculateSubscriptionStatistics', () => {
       buildSubscription(),
       buildSubscription({ priceMinor: 89_90, billingIntervalMonths: 12 }),
       buildSubscription({ endDate: '2026-09-30' }),
+      buildSubscription({ endDate: '2026-10-31' }),
       buildSubscription({ billingChanges: [buildPause('2026-09')] }),
       buildItem(),
     ]
