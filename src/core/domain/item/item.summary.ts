@@ -1,7 +1,8 @@
 import { type AppData, getItemReviews } from '../data/data.model'
-import type { Month } from '../month/month'
+import type { Month, MonthIndex } from '../month/month'
 import type { MonthReview } from '../review/review.schema'
 import { calculateTimelineMetrics, type ItemMetrics } from './item.metrics'
+import { listOverdueIndexes } from './item.overdue'
 import type { Item } from './item.schema'
 import { buildTimeline, type Timeline } from './item.timeline'
 
@@ -12,6 +13,7 @@ export interface ItemSummary {
   currentMonth: Month
   timeline: Timeline
   metrics: ItemMetrics
+  overdueIndexes: readonly MonthIndex[]
 }
 
 export function summarizeItem(
@@ -21,7 +23,8 @@ export function summarizeItem(
 ): ItemSummary {
   const timeline = buildTimeline(item, reviews, currentMonth)
   const metrics = calculateTimelineMetrics(item, timeline, currentMonth)
-  return { item, reviews, currentMonth, timeline, metrics }
+  const overdueIndexes = listOverdueIndexes(item, timeline, currentMonth)
+  return { item, reviews, currentMonth, timeline, metrics, overdueIndexes }
 }
 
 /** Reuses each previous summary whose inputs are unchanged, so memoised rows skip their render. */

@@ -1,15 +1,6 @@
 import type { ItemSummary } from '../item/item.summary'
-import { listUnreviewedIndexes } from '../item/item.timeline'
-import {
-  fromMonthIndex,
-  getMonthIndexOfTime,
-  type Month,
-  type MonthIndex,
-  toMonthIndex,
-} from '../month/month'
+import { fromMonthIndex, type Month, toMonthIndex } from '../month/month'
 import { getReviewState } from './review.queue'
-
-const MAX_OVERDUE_MONTH_COUNT = 12
 
 export interface UnreviewedMonth {
   month: Month
@@ -34,29 +25,8 @@ export function listUnreviewedMonths(
   return months
 }
 
-/**
- * The months of the past year in which an item's review was missed, oldest first. Months before
- * the item was added are blank history, not missed.
- */
-export function listOverdueMonths(summaries: readonly ItemSummary[], currentMonth: Month): Month[] {
-  const currentIndex = toMonthIndex(currentMonth)
-  const overdueIndexes = new Set(
-    summaries.flatMap((summary) => listOverdueIndexes(summary, currentIndex)),
-  )
-  return [...overdueIndexes].map(fromMonthIndex).sort()
-}
-
-function listOverdueIndexes(
-  { item, timeline }: ItemSummary,
-  currentIndex: MonthIndex,
-): MonthIndex[] {
-  const monthIndexes = listUnreviewedIndexes(
-    timeline,
-    currentIndex - MAX_OVERDUE_MONTH_COUNT,
-    currentIndex - 1,
-  )
-  if (item.archived || monthIndexes.length === 0) return []
-
-  const createdIndex = getMonthIndexOfTime(new Date(item.createdAt))
-  return monthIndexes.filter((monthIndex) => monthIndex >= createdIndex)
+/** The months in which any item's review is overdue, oldest first. */
+export function listOverdueMonths(summaries: readonly ItemSummary[]): Month[] {
+  const monthIndexes = new Set(summaries.flatMap((summary) => summary.overdueIndexes))
+  return [...monthIndexes].map(fromMonthIndex).sort()
 }

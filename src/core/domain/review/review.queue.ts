@@ -52,7 +52,9 @@ export function orderReviewQueue(
   queue: readonly ItemSummary[],
   firstItemId: string | undefined,
   deferredItemIds: readonly string[],
-): ItemSummary[] {
+): readonly ItemSummary[] {
+  if (firstItemId === undefined && deferredItemIds.length === 0) return queue
+
   const selectItem = (itemId?: string): ItemSummary[] =>
     queue.filter(({ item }) => item.id === itemId)
   const lastItemIds = deferredItemIds.filter((itemId) => itemId !== firstItemId)

@@ -27,7 +27,7 @@ export function useReviewQueue(): ReviewQueue {
   const scope = useReviewSessionStore((state) => state.scope)
 
   return useMemo(() => {
-    const overdueMonths = listOverdueMonths(summaries, currentMonth)
+    const overdueMonths = listOverdueMonths(summaries)
     const month = selectMonth(scope, overdueMonths) ?? currentMonth
     return {
       month,

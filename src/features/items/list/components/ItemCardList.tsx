@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list'
 import { memo, type ReactNode, useEffect, useRef } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Keyboard, StyleSheet, View } from 'react-native'
 import type { ItemSummary } from '@/core/domain/item/item.summary'
 import { useColumnCount } from '@/shared/hooks/useColumnCount'
 import { useAppStore } from '@/shared/store/stores'
@@ -48,7 +48,7 @@ export const ItemCardList = memo(function ItemCardList({
         numColumns={columnCount}
         // Enabled, it follows the first visible card to its new index after a sort.
         maintainVisibleContentPosition={{ disabled: true }}
-        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={() => Keyboard.dismiss()}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
