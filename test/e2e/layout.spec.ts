@@ -83,6 +83,29 @@ test('the editor scrolls to the first error', async ({ page }) => {
   await expect(page.getByRole('alert')).toBeInViewport()
 })
 
+test('a dialog shows all its buttons when its message overflows', async ({ page }) => {
+  await openPreview(page, 'sample')
+  await press(page, /^Gym/)
+  await page.setViewportSize({ width: 320, height: 320 })
+
+  await press(page, 'Archive')
+
+  await expect(page.getByRole('button', { name: 'Cancel', exact: true })).toBeInViewport()
+})
+
+test("the checklist's save button keeps its position after a save", async ({ page }) => {
+  await openPreview(page, 'sample')
+  await press(page, /^Review/, 'tab')
+  await press(page, 'Review as a list')
+  const initialBox = await page.getByRole('button', { name: 'Save 4 answers' }).boundingBox()
+
+  await press(page, 'Save 4 answers')
+
+  expect(await page.getByRole('button', { name: 'Save 0 answers' }).boundingBox()).toEqual(
+    initialBox,
+  )
+})
+
 test("the palette follows the device's colour scheme", async ({ page }) => {
   await openPreview(page, 'sample')
 

@@ -57,7 +57,7 @@ export function ExtraCostSheet({ summary, cost, onClose }: ExtraCostSheetProps):
         render={(field) => (
           <TextField
             label="What for (optional)"
-            placeholder="A repair, an accessory, a fee"
+            placeholder="A repair or a fee"
             {...toFieldProps(field)}
           />
         )}

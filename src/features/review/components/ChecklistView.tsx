@@ -12,12 +12,13 @@ import { useHaptics } from '@/shared/hooks/useHaptics'
 import { useFormatter } from '@/shared/providers/FormatterProvider'
 import { useOverlayStore } from '@/shared/store/stores'
 import { durations } from '@/shared/theme/tokens'
-import { useCanUndo, useReviewActions } from '../hooks/useReviewActions'
+import { useReviewActions } from '../hooks/useReviewActions'
 import type { ReviewChecklist } from '../hooks/useReviewChecklist'
 import type { ReviewQueue } from '../hooks/useReviewQueue'
 import { waitMilliseconds } from '../waitMilliseconds'
 import { CatchUpNotice } from './CatchUpNotice'
 import { ChecklistRow } from './ChecklistRow'
+import { ReviewLinks } from './ReviewLinks'
 
 interface ChecklistViewProps {
   header: ReactNode
@@ -35,9 +36,9 @@ export function ChecklistView({
   const { queue, month, overdueMonths } = review
   const { formatMonthName } = useFormatter()
   const { saveUndoably } = useReviewActions()
-  const canUndo = useCanUndo()
   const showMessage = useOverlayStore((state) => state.showMessage)
   const playHaptics = useHaptics()
+  const itemIds = queue.map(({ item }) => item.id)
   const entries = queue.map(checklist.toEntry)
   const inputs = entries
     .filter(({ status }) => status !== null)
@@ -66,7 +67,7 @@ export function ChecklistView({
             disabled={inputs.length === 0}
             onPress={saveAnswers}
           />
-          {canUndo && <TextButton icon="undo" label="Undo last" onPress={onUndo} />}
+          <ReviewLinks onUndo={onUndo} />
         </>
       }
     >
@@ -82,15 +83,7 @@ export function ChecklistView({
             <CatchUpNotice overdueCount={overdueMonths.length} />
             <SplitRow>
               <HintText>Filled in from your last review</HintText>
-              <TextButton
-                label="All used"
-                onPress={() =>
-                  checklist.setStatus(
-                    queue.map(({ item }) => item.id),
-                    'used',
-                  )
-                }
-              />
+              <TextButton label="All used" onPress={() => checklist.setStatus(itemIds, 'used')} />
             </SplitRow>
           </>
         }

@@ -1,19 +1,16 @@
-import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { AppButton } from '@/shared/components/controls/AppButton'
-import { TextButton } from '@/shared/components/controls/TextButton'
 import { StatusView } from '@/shared/components/feedback/StatusView'
 import { ScreenLayout } from '@/shared/components/layout/ScreenLayout'
 import { ScrollContent } from '@/shared/components/layout/ScrollContent'
-import { SplitRow } from '@/shared/components/layout/SplitRow'
 import { openNewItem } from '@/shared/navigation'
-import { useCanUndo } from '../hooks/useReviewActions'
 import type { ReviewDeck } from '../hooks/useReviewDeck'
 import type { ReviewQueue } from '../hooks/useReviewQueue'
 import { AnswerButtons } from './AnswerButtons'
 import { CardDeck } from './CardDeck'
 import { CatchUpNotice } from './CatchUpNotice'
 import { MonthSummary } from './MonthSummary'
+import { ReviewLinks } from './ReviewLinks'
 
 interface DeckViewProps {
   header: ReactNode
@@ -24,25 +21,13 @@ interface DeckViewProps {
 
 /** The cards, or the state that follows them: a completed month, or nothing to review. */
 export function DeckView({ header, review, deck, backupReminder }: DeckViewProps): ReactNode {
-  const canUndo = useCanUndo()
   const hasCards = deck.waitingCount + deck.exitingCards.length > 0
   const hasActiveItems = review.progress.totalCount > 0
 
   const footer = review.summaries.length > 0 && (
     <>
       {hasCards && <AnswerButtons deck={deck} />}
-      <SplitRow>
-        <TextButton
-          icon="undo"
-          label="Undo last"
-          disabled={!canUndo}
-          onPress={deck.undoLastAnswer}
-        />
-        <TextButton
-          label="Review previous months"
-          onPress={() => router.navigate('/previous-months')}
-        />
-      </SplitRow>
+      <ReviewLinks onUndo={deck.undoLastAnswer} />
     </>
   )
 

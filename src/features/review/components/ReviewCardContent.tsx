@@ -14,6 +14,8 @@ import { RecentMonths } from './RecentMonths'
 
 // In a shorter window, the figures need the avatar's space.
 const MIN_WINDOW_HEIGHT_FOR_AVATAR = 780
+// From this font scale the card scrolls, so the name moves to the part that is visible first.
+const LARGE_FONT_SCALE = 1.5
 
 interface ReviewCardContentProps {
   summary: ItemSummary
@@ -33,7 +35,7 @@ export const ReviewCardContent = memo(function ReviewCardContent({
     month === currentMonth ? 'this month' : `in ${formatRelativeMonth(month, currentMonth)}`
 
   return (
-    <View style={styles.content}>
+    <View style={[styles.content, fontScale >= LARGE_FONT_SCALE && styles.topAligned]}>
       <View style={styles.identity}>
         {height / fontScale >= MIN_WINDOW_HEIGHT_FOR_AVATAR && (
           <CategoryAvatar category={category} size={56} />
@@ -62,6 +64,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.lg,
   },
+  topAligned: { justifyContent: 'flex-start' },
   identity: { alignItems: 'center', gap: spacing.sm },
   tags: { justifyContent: 'center' },
 })

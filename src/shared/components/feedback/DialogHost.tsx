@@ -31,18 +31,18 @@ export function DialogHost(): ReactNode {
             {title}
           </AppText>
           <AppText color="secondaryText">{message}</AppText>
-          <View style={choices.length > 1 ? styles.stackedActions : styles.inlineActions}>
-            {choices.map(({ value, label, isDestructive }) => (
-              <TextButton
-                key={value}
-                label={label}
-                isDestructive={isDestructive}
-                onPress={() => close(value)}
-              />
-            ))}
-            <TextButton label={dismissLabel} onPress={() => close(null)} />
-          </View>
         </ScrollView>
+        <View style={[styles.actions, choices.length > 1 ? styles.stacked : styles.inline]}>
+          {choices.map(({ value, label, isDestructive }) => (
+            <TextButton
+              key={value}
+              label={label}
+              isDestructive={isDestructive}
+              onPress={() => close(value)}
+            />
+          ))}
+          <TextButton label={dismissLabel} onPress={() => close(null)} />
+        </View>
       </Dialog>
     </Portal>
   )
@@ -51,6 +51,7 @@ export function DialogHost(): ReactNode {
 const styles = StyleSheet.create({
   dialog: { alignSelf: 'center', marginHorizontal: 0, marginVertical: 0 },
   content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
-  inlineActions: { flexDirection: 'row-reverse', flexWrap: 'wrap', columnGap: spacing.xl },
-  stackedActions: { alignItems: 'flex-end' },
+  actions: { paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
+  inline: { flexDirection: 'row-reverse', flexWrap: 'wrap', columnGap: spacing.xl },
+  stacked: { alignItems: 'flex-end' },
 })
