@@ -25,10 +25,9 @@ function describeAwards({ awardedBadges, items }: ReviewChange): Celebration | n
   if (!badge || !item) return null
 
   const { icon, name } = BADGE_APPEARANCES[badge.kind]
-  return {
-    icon,
-    text: awardedBadges.length > 1 ? `${awardedBadges.length} new badges` : `${name}: ${item.name}`,
-  }
+  const badgeText = awardedBadges.length > 1 ? `${awardedBadges.length} new badges` : name
+  const isForOneItem = awardedBadges.every(({ itemId }) => itemId === item.id)
+  return { icon, text: isForOneItem ? `${badgeText}: ${item.name}` : badgeText }
 }
 
 /** Briefly shows the badges of each new answer. It takes no touches, so it blocks no swipe. */
