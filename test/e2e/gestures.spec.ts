@@ -41,35 +41,38 @@ test('a category moves when its handle is dragged', async ({ page }) => {
   )
 })
 
-test('a sheet shows its last row above its pinned button', async ({ page }) => {
-  await openPreview(page, 'sample')
+test.describe('a sheet', () => {
+  test.beforeEach(async ({ page }) => {
+    await openPreview(page, 'sample')
+    await press(page, 'Filter')
+    // A pointer action on a row that is still off screen would scroll the sheet's clipped container.
+    await expect(page.getByRole('radio', { name: 'Shown' })).toBeInViewport({ ratio: 1 })
+  })
 
-  await press(page, 'Filter')
+  test('shows its last row above its pinned button', async ({ page }) => {
+    await expect(async () => {
+      const chipBox = (await page.getByRole('radio', { name: 'Shown' }).boundingBox())!
+      const buttonBox = (await page.getByRole('button', { name: 'Show 11 items' }).boundingBox())!
+      expect(chipBox.y + chipBox.height).toBeLessThan(buttonBox.y)
+    }).toPass({ timeout: 5_000 })
+  })
 
-  const button = page.getByRole('button', { name: 'Show 11 items' })
-  await button.hover()
-  const lastChip = (await page.getByRole('radio', { name: 'Shown' }).boundingBox())!
-  expect(lastChip.y + lastChip.height).toBeLessThan((await button.boundingBox())!.y)
-})
+  test('closes when it is dragged down', async ({ page }) => {
+    const title = page.getByRole('heading', { name: 'Filter' })
 
-test('a sheet closes when it is dragged down', async ({ page }) => {
-  await openPreview(page, 'sample')
-  await press(page, 'Filter')
-  const title = page.getByRole('heading', { name: 'Filter' })
+    await dragBy(title, 0, 400)
+    await page.mouse.up()
 
-  await dragBy(title, 0, 400)
-  await page.mouse.up()
+    await expect(title).toHaveCount(0)
+  })
 
-  await expect(title).toHaveCount(0)
-})
+  test('opens again after a tap on its backdrop has closed it', async ({ page }) => {
+    const title = page.getByRole('heading', { name: 'Filter' })
+    await title.hover()
+    await page.mouse.click(200, 40)
 
-test('a sheet opens again after a tap on its backdrop has closed it', async ({ page }) => {
-  await openPreview(page, 'sample')
-  await press(page, 'Filter')
-  await page.getByRole('heading', { name: 'Filter' }).hover()
-  await page.mouse.click(200, 40)
+    await press(page, 'Filter')
 
-  await press(page, 'Filter')
-
-  await expect(page.getByRole('heading', { name: 'Filter' })).toBeInViewport()
+    await expect(title).toBeInViewport()
+  })
 })
